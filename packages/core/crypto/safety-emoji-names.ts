@@ -1,0 +1,81 @@
+import { SAFETY_EMOJI } from './safety-code.ts';
+
+/** The English short names from Unicode CLDR, in the order of `SAFETY_EMOJI`. */
+export const SAFETY_EMOJI_NAMES: readonly string[] = [
+  'dog face',
+  'cat face',
+  'horse face',
+  'pig face',
+  'frog',
+  'monkey face',
+  'panda',
+  'rabbit face',
+  'elephant',
+  'turtle',
+  'penguin',
+  'octopus',
+  'fish',
+  'honeybee',
+  'snail',
+  'snake',
+  'cactus',
+  'evergreen tree',
+  'sunflower',
+  'mushroom',
+  'crescent moon',
+  'rainbow',
+  'fire',
+  'star',
+  'banana',
+  'strawberry',
+  'grapes',
+  'pineapple',
+  'lemon',
+  'ear of corn',
+  'pizza',
+  'birthday cake',
+  'automobile',
+  'bicycle',
+  'rocket',
+  'locomotive',
+  'helicopter',
+  'sailboat',
+  'anchor',
+  'house',
+  'guitar',
+  'trumpet',
+  'microphone',
+  'bell',
+  'game die',
+  'soccer ball',
+  'trophy',
+  'balloon',
+  'key',
+  'hammer',
+  'light bulb',
+  'camera',
+  'paperclip',
+  'alarm clock',
+  'wrapped gift',
+  'locked',
+  'crown',
+  'glasses',
+  'top hat',
+  't-shirt',
+  'ear',
+  'footprints',
+  'ghost',
+  'snowman without snow',
+];
+
+export interface NamedEmoji {
+  emoji: string;
+  name: string;
+}
+
+export function nameSafetyCode(safetyCode: string): NamedEmoji[] {
+  return Array.from(safetyCode, (emoji) => ({
+    emoji,
+    name: SAFETY_EMOJI_NAMES[SAFETY_EMOJI.indexOf(emoji)] ?? '',
+  }));
+}

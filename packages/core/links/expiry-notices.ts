@@ -1,0 +1,27 @@
+import { DAY_SEC, MINUTE_SEC } from './lifetime.ts';
+
+/** When the owner is told that a link is about to expire. */
+export interface ScheduledExpiryNotice {
+  /** `expiring` is the final notice of every link. A `reminder` offers "Extend 30 days". */
+  type: 'expiring' | 'reminder';
+  dueAt: number;
+}
+
+const EXPIRING_LEAD_SEC = 10 * MINUTE_SEC;
+const REMINDER_LEADS_SEC = [3 * DAY_SEC, DAY_SEC];
+const REMINDER_THRESHOLD_SEC = 7 * DAY_SEC;
+
+/** Returns the link's notices in chronological order, including those that are already due. */
+export function listExpiryNotices(link: {
+  createdAt: number;
+  expiresAt: number;
+}): ScheduledExpiryNotice[] {
+  const notices: ScheduledExpiryNotice[] = [];
+  if (link.expiresAt - link.createdAt > REMINDER_THRESHOLD_SEC * 1000) {
+    for (const leadSec of REMINDER_LEADS_SEC) {
+      notices.push({ type: 'reminder', dueAt: link.expiresAt - leadSec * 1000 });
+    }
+  }
+  notices.push({ type: 'expiring', dueAt: link.expiresAt - EXPIRING_LEAD_SEC * 1000 });
+  return notices;
+}
