@@ -1,0 +1,210 @@
+/** The `CallTransport` of link calls: signalling through the link server, media through its relay. */
+import type { SessionKeys } from '../../crypto/key-exchange.ts';
+import {
+  SIGNALLING_PATH,
+  type LeaveReason,
+  type RelayAccess,
+  type Role,
+  type RoomStatus,
+  type ServerMessage,
+} from '../../protocol/signalling.ts';
+import { createEmitter } from '../emitter.ts';
+import type { CallEndReason, CallTransport, TransportEvent, Unsubscribe } from '../transport.ts';
+import { createCallAudio } from './call-audio.ts';
+import { startPeerSession, type PeerSession } from './peer-session.ts';
+import type { OpenSocket, WebRtcPlatform } from './platform.ts';
+import { openRoomSocket, type RoomSocket } from './room-socket.ts';
+import { createSignalChannel } from './signal-channel.ts';
+
+/** Longer than an ICE restart on a slow path, which the next attempt would otherwise undo. */
+const RELAY_REFRESH_INTERVAL_MS = 4_000;
+/** How long the socket outlives the call in order to deliver `leave`. */
+const LEAVE_DELIVERY_TIMEOUT_MS = 10_000;
+
+export interface WebRtcTransportOptions {
+  role: Role;
+  /** The link server's origin. */
+  serverUrl: string;
+  platform: WebRtcPlatform;
+  openSocket: OpenSocket;
+  /** Returns null for a message that is to be ignored. */
+  parseMessage: (text: string) => ServerMessage | null;
+  /** Reports that the device has a new network, which no timeout would reveal as quickly. */
+  addNetworkChangeListener: (listener: () => void) => Unsubscribe;
+}
+
+export function createWebRtcTransport(options: WebRtcTransportOptions): CallTransport {
+  const { role, platform } = options;
+  const emitter = createEmitter<TransportEvent>();
+  let socket: RoomSocket | null = null;
+  let peerSession: PeerSession | null = null;
+  let sessionKeys: SessionKeys | null = null;
+  let relay: RelayAccess | null = null;
+  let leaveReason: LeaveReason | null = null;
+  let hasAccepted = false;
+  let isInRoom = false;
+  let isStreamUp = false;
+  let isOver = false;
+  let relayRefreshTimer: ReturnType<typeof setInterval> | undefined;
+  let leaveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const audio = createCallAudio(platform, disconnect);
+  const signals = createSignalChannel({
+    sendMessage: (message) => {
+      if (!isOver) socket?.send(message);
+    },
+    onPeerKeys: (publicKeys) => emit({ type: 'peer-keys', publicKeys }),
+    onSignal: (body) => peerSession?.receiveSignal(body),
+    onVerificationFailure: () => disconnect('verification-failed'),
+  });
+  const removeNetworkListener = options.addNetworkChangeListener(() => socket?.reconnect());
+
+  function emit(event: TransportEvent): void {
+    if (!isOver) emitter.emit(event);
+  }
+
+  function releaseMedia(): void {
+    if (isOver) return;
+    isOver = true;
+    clearInterval(relayRefreshTimer);
+    removeNetworkListener();
+    audio.close();
+    peerSession?.close();
+  }
+
+  function disconnect(reason: CallEndReason): void {
+    if (isOver) return;
+    releaseMedia();
+    emitter.emit({ type: 'disconnected', reason });
+  }
+
+  function closeSocket(): void {
+    clearTimeout(leaveTimer);
+    socket?.close();
+    socket = null;
+  }
+
+  function requestRelayRefresh(): void {
+    socket?.send({ type: 'refresh-relay' });
+  }
+
+  function handleConnectionState(state: string): void {
+    if (state === 'connected') {
+      clearInterval(relayRefreshTimer);
+      relayRefreshTimer = undefined;
+      isStreamUp = true;
+      emit({ type: 'stream-added' });
+    } else if (['disconnected', 'failed', 'closed'].includes(state) && !relayRefreshTimer) {
+      relayRefreshTimer = setInterval(requestRelayRefresh, RELAY_REFRESH_INTERVAL_MS);
+      requestRelayRefresh();
+      isStreamUp = false;
+      emit({ type: 'stream-removed' });
+    }
+  }
+
+  function connectMediaWhenReady(): void {
+    if (isOver || peerSession || !sessionKeys || !relay) return;
+    const frameKeys = sessionKeys.frames;
+    peerSession = startPeerSession({
+      role,
+      platform,
+      relay,
+      sendSignal: (signal) => signals.send(JSON.stringify(signal)),
+      prepareTransceiver: (transceiver) => audio.prepare(transceiver, frameKeys),
+      onConnectionStateChange: handleConnectionState,
+      onNegotiationFailure: () => disconnect('failed'),
+    });
+    // This releases the signals that arrived before there was a peer connection to take them.
+    signals.setSignalKeys(sessionKeys.signals);
+  }
+
+  function handleStatus(status: RoomStatus): void {
+    if (status.state === 'ended') {
+      closeSocket();
+      // An expired lease only shows that the server lost sight of a call whose voice still flows.
+      if (status.reason !== 'connection-lost' || !isStreamUp) disconnect(status.reason);
+    }
+    if (!isInRoom) {
+      isInRoom = true;
+      emit({ type: 'joined' });
+    }
+    if (status.state === 'connected') emit({ type: 'accepted' });
+  }
+
+  function handleMessage(message: ServerMessage): void {
+    switch (message.type) {
+      case 'status':
+        handleStatus(message.status);
+        break;
+      case 'relay':
+        relay = message.relay;
+        if (peerSession) peerSession.updateRelay(relay);
+        else connectMediaWhenReady();
+        break;
+      case 'signal':
+        signals.receive(message);
+        break;
+      case 'resend':
+        signals.resend();
+        break;
+      case 'pong':
+        break;
+    }
+  }
+
+  /** Repeats all that the room may have missed while no connection was open. */
+  function sendPendingMessages(): void {
+    if (leaveReason) {
+      socket?.send({ type: 'leave', reason: leaveReason });
+      return;
+    }
+    signals.resend();
+    if (hasAccepted) socket?.send({ type: 'accept' });
+  }
+
+  function startLeaveDelivery(): void {
+    if (!socket || !leaveReason) return;
+    leaveTimer = setTimeout(closeSocket, LEAVE_DELIVERY_TIMEOUT_MS);
+    sendPendingMessages();
+  }
+
+  return {
+    join: (roomId, token) => {
+      socket = openRoomSocket({
+        url: options.serverUrl.replace(/^http/, 'ws') + SIGNALLING_PATH,
+        openSocket: options.openSocket,
+        parseMessage: options.parseMessage,
+        onOpen: () => {
+          socket?.send({ type: 'join', roomId, token });
+          sendPendingMessages();
+        },
+        onMessage: handleMessage,
+        onConnectionLost: () => {
+          if (!isInRoom) return;
+          isInRoom = false;
+          emit({ type: 'interrupted' });
+        },
+      });
+      startLeaveDelivery();
+    },
+    sendKeys: (publicKeys) => signals.sendKeys(publicKeys),
+    setSessionKeys: (keys) => {
+      sessionKeys = keys;
+      connectMediaWhenReady();
+    },
+    accept: () => {
+      hasAccepted = true;
+      socket?.send({ type: 'accept' });
+    },
+    publish: () => audio.publish(),
+    subscribe: () => audio.subscribe(),
+    setMuted: (isMuted) => audio.setMuted(isMuted),
+    leave: (reason) => {
+      if (leaveReason) return;
+      leaveReason = reason;
+      releaseMedia();
+      startLeaveDelivery();
+    },
+    addListener: emitter.addListener,
+  };
+}
