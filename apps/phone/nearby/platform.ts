@@ -1,0 +1,1 @@
+export type NearbyPlatform = Record<string, never>;
