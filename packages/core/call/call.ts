@@ -1,7 +1,7 @@
 /** Starts the call machine and presents it as the few values and commands that a screen needs. */
 import { createActor, type ActorRefFrom, type SnapshotFrom } from 'xstate';
 import { RECONNECT_TIMEOUT_MS, RING_TIMEOUT_MS } from '../protocol/timeouts.ts';
-import { callMachine, hasTalked, type CallInput } from './machine.ts';
+import { callMachine, hasTalked, type CallEvent, type CallInput } from './machine.ts';
 import type { CallEndReason, Unsubscribe } from './transport.ts';
 
 /** The server ends a ring. The local timeout is later, and only covers a server that is gone. */
@@ -73,6 +73,12 @@ export function startCall({
 }: CallOptions): Call {
   const input = { ...parts, ringTimeoutMs, reconnectTimeoutMs };
   const actor = createActor(callMachine, { input }).start();
+
+  function send(event: CallEvent): void {
+    // A tap can race with the end of the call, and XState warns about events to a finished actor.
+    if (actor.getSnapshot().status === 'active') actor.send(event);
+  }
+
   return {
     actor,
     getState: () => getCallState(actor.getSnapshot()),
@@ -80,9 +86,9 @@ export function startCall({
       const subscription = actor.subscribe((snapshot) => listener(getCallState(snapshot)));
       return () => subscription.unsubscribe();
     },
-    accept: () => actor.send({ type: 'accept' }),
-    hangUp: () => actor.send({ type: 'hang-up' }),
-    setMuted: (isMuted) => actor.send({ type: 'set-muted', isMuted }),
-    abort: (reason) => actor.send({ type: 'abort', reason }),
+    accept: () => send({ type: 'accept' }),
+    hangUp: () => send({ type: 'hang-up' }),
+    setMuted: (isMuted) => send({ type: 'set-muted', isMuted }),
+    abort: (reason) => send({ type: 'abort', reason }),
   };
 }

@@ -144,6 +144,7 @@ export const callMachine = setup({
       context.transport.subscribe();
       context.transport.publish();
     },
+    sendAccept: ({ context }) => context.transport.accept(),
     applyMute: ({ context }) => context.transport.setMuted(context.isMuted),
     leaveRoom: ({ context }) => context.transport.leave(getLeaveReason(context)),
   },
@@ -188,7 +189,7 @@ export const callMachine = setup({
         unanswered: {
           on: {
             // The owner's only way out of this state other than ending. No remote event answers.
-            accept: { guard: 'isOwner', target: 'connecting' },
+            accept: { guard: 'isOwner', target: 'connecting', actions: 'sendAccept' },
             'hang-up': {
               target: '#call.ended',
               actions: {

@@ -1,0 +1,66 @@
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { createFakeSockets } from '../../../../test/support/fake-webrtc.ts';
+import { openRoomSocket } from './room-socket.ts';
+
+function openConnectedSocket() {
+  const { sockets, openSocket } = createFakeSockets();
+  const handlers = { onOpen: vi.fn(), onMessage: vi.fn(), onConnectionLost: vi.fn() };
+  const roomSocket = openRoomSocket({
+    url: 'ws://call.example',
+    openSocket,
+    parseMessage: JSON.parse,
+    ...handlers,
+  });
+  sockets[0].onOpen();
+  sockets[0].receive({ type: 'pong' });
+  return { roomSocket, sockets, ...handlers };
+}
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+describe('the room socket', () => {
+  it('pings after 2 seconds without a message', () => {
+    const { sockets } = openConnectedSocket();
+    vi.advanceTimersByTime(2_000);
+    expect(sockets[0].sentMessages).toEqual([{ type: 'ping' }]);
+  });
+
+  it('replaces a connection that does not answer a ping', () => {
+    const { sockets, onConnectionLost } = openConnectedSocket();
+    vi.advanceTimersByTime(5_100);
+    expect(onConnectionLost).toHaveBeenCalledOnce();
+    expect(sockets[0].close).toHaveBeenCalledOnce();
+    expect(sockets).toHaveLength(2);
+  });
+
+  it('opens one new connection when an error and a close both arrive', () => {
+    const { sockets } = openConnectedSocket();
+    sockets[0].onClose();
+    sockets[0].onClose();
+    vi.advanceTimersByTime(100);
+    expect(sockets).toHaveLength(2);
+  });
+
+  it('ignores messages of a replaced connection', () => {
+    const { roomSocket, sockets, onMessage } = openConnectedSocket();
+    roomSocket.reconnect();
+    sockets[0].receive({ type: 'resend' });
+    expect(onMessage).not.toHaveBeenCalledWith({ type: 'resend' });
+  });
+
+  it('sends nothing on a connection that is still opening', () => {
+    const { roomSocket, sockets } = openConnectedSocket();
+    roomSocket.reconnect();
+    vi.advanceTimersByTime(100);
+    roomSocket.send({ type: 'accept' });
+    expect(sockets[1].sentMessages).toEqual([]);
+  });
+
+  it('leaves no timer after close, even if asked to reconnect', () => {
+    const { roomSocket } = openConnectedSocket();
+    roomSocket.close();
+    roomSocket.reconnect();
+    expect(vi.getTimerCount()).toBe(0);
+  });
+});
