@@ -1,0 +1,16 @@
+import { STRICT_VALIDATION } from '@call-link/core/protocol/field-schemas.ts';
+import type Joi from 'joi';
+
+/** The normalized value of one form field, or the text to show beside that field. */
+export type FieldResult<Value> =
+  { isValid: true; value: Value } | { isValid: false; error: string };
+
+export function validateField<Value>(
+  schema: Joi.Schema<Value>,
+  input: unknown,
+): FieldResult<Value> {
+  const result: Joi.ValidationResult<Value> = schema.validate(input, STRICT_VALIDATION);
+  return result.error
+    ? { isValid: false, error: result.error.message }
+    : { isValid: true, value: result.value };
+}
