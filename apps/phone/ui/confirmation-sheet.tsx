@@ -1,0 +1,110 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  BackHandler,
+  Easing,
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './app-text.tsx';
+import { Button } from './button.tsx';
+import { RADIUS, SPACING } from './theme.ts';
+import { useAnnouncement } from './use-announcement.ts';
+import { useColors } from './use-colors.ts';
+
+const ENTRANCE_DURATION_MS = 200;
+
+/** A question before a destructive action. */
+export interface Confirmation {
+  title: string;
+  /** Names what is lost. */
+  message: string;
+  /** Names the action. */
+  confirmLabel: string;
+  onConfirm: () => void;
+}
+
+interface ConfirmationSheetProps {
+  confirmation: Confirmation;
+  onClose: () => void;
+}
+
+export function ConfirmationSheet({ confirmation, onClose }: ConfirmationSheetProps): ReactNode {
+  const { title, message, confirmLabel, onConfirm } = confirmation;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const [progress] = useState(() => new Animated.Value(0));
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SPACING.xxxl, 0] });
+  useAnnouncement(title);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: ENTRANCE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }, [progress]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Animated.View
+      role="alertdialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.backdrop,
+        {
+          backgroundColor: colors.backdrop,
+          opacity: progress,
+          paddingTop: insets.top,
+          paddingBottom: Math.max(insets.bottom, SPACING.sm),
+        },
+      ]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        style={[styles.sheet, { backgroundColor: colors.surface, transform: [{ translateY }] }]}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
+          <AppText role="heading" variant="title" isCentered>
+            {title}
+          </AppText>
+          <AppText variant="callout" color="secondaryText" isCentered>
+            {message}
+          </AppText>
+        </ScrollView>
+        <Button
+          label={confirmLabel}
+          variant="destructive"
+          onPress={() => {
+            onClose();
+            onConfirm();
+          }}
+        />
+        <Button label="Cancel" variant="neutral" onPress={onClose} />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { justifyContent: 'flex-end', paddingHorizontal: SPACING.sm, overflow: 'hidden' },
+  sheet: { flexShrink: 1, gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADIUS.sheet },
+  texts: { gap: SPACING.sm, padding: SPACING.sm, paddingBottom: SPACING.md },
+});

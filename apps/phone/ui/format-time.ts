@@ -1,0 +1,74 @@
+/** Durations and dates as the screens word them. */
+import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '@call-link/core/links/lifetime.ts';
+
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function splitDuration(totalSec: number): Record<'days' | 'hours' | 'minutes', number> {
+  return {
+    days: Math.floor(totalSec / DAY_SEC),
+    hours: Math.floor((totalSec % DAY_SEC) / HOUR_SEC),
+    minutes: Math.floor((totalSec % HOUR_SEC) / MINUTE_SEC),
+  };
+}
+
+/** Returns "0:07", "29:59" or "3:59:59". */
+export function formatTimer(durationMs: number): string {
+  const totalSec = Math.max(0, Math.floor(durationMs / 1000));
+  const hours = Math.floor(totalSec / HOUR_SEC);
+  const minutes = String(splitDuration(totalSec).minutes);
+  const seconds = String(totalSec % MINUTE_SEC).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** Returns a timer for up to 24 hours, and "29d 23h" for longer. */
+export function formatCountdown(remainingMs: number): string {
+  if (remainingMs <= DAY_SEC * 1000) return formatTimer(remainingMs);
+  const { days, hours } = splitDuration(remainingMs / 1000);
+  return `${days}d ${hours}h`;
+}
+
+/** Returns the two largest units in words: "30 minutes", "24 hours" or "2 days 3 hours". */
+export function formatDuration(totalSec: number): string {
+  if (totalSec < MINUTE_SEC) return formatCount(Math.max(0, Math.floor(totalSec)), 'second');
+  if (totalSec === DAY_SEC) return '24 hours';
+
+  const { days, hours, minutes } = splitDuration(totalSec);
+  const parts: string[] = [];
+  if (days > 0) parts.push(formatCount(days, 'day'));
+  if (hours > 0) parts.push(formatCount(hours, 'hour'));
+  if (minutes > 0 && days === 0) parts.push(formatCount(minutes, 'minute'));
+  return parts.join(' ');
+}
+
+const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+
+/** Returns "Fri, Jan 8, 7:50 PM", in the phone's locale and time zone. */
+export function formatDateTime(timestamp: number): string {
+  return new Date(timestamp).toLocaleString(undefined, {
+    ...TIME_OPTIONS,
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+  });
+}
+
+/** Returns "January 8, 2027 at 7:50 PM GMT+1", for text that is read elsewhere or much later. */
+export function formatFullDateTime(timestamp: number): string {
+  return new Date(timestamp).toLocaleString(undefined, {
+    ...TIME_OPTIONS,
+    year: 'numeric',
+    month: 'long',
+    day: 'numeric',
+    timeZoneName: 'short',
+  });
+}
+
+/** Returns `timeOfDay` (`HH:mm`) on the phone's 12-hour or 24-hour clock. */
+export function formatTimeOfDay(timeOfDay: string): string {
+  return new Date(`1970-01-01T${timeOfDay}:00Z`).toLocaleTimeString(undefined, {
+    ...TIME_OPTIONS,
+    timeZone: 'UTC',
+  });
+}
