@@ -19,6 +19,14 @@ export interface RelayStatistics {
   droppedPacketCount: number;
 }
 
+export const EMPTY_RELAY_STATISTICS: RelayStatistics = {
+  callCount: 0,
+  allocationCount: 0,
+  forwardedPacketCount: 0,
+  forwardedByteCount: 0,
+  droppedPacketCount: 0,
+};
+
 export interface RelayCallActivity {
   callId: string;
   /** Whether both sides have sent a packet within the last 10 seconds. */
