@@ -1,0 +1,154 @@
+/* The styles of the states that follow the first tap. They build on shell/shell.css. */
+@keyframes pulse {
+  from {
+    box-shadow: 0 0 0 0 var(--accent);
+  }
+  to {
+    box-shadow: 0 0 0 16px transparent;
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  [data-phase='waiting'] header > svg {
+    animation: pulse 1.6s ease-out infinite;
+  }
+}
+
+/* Picking a language loads a new page, which would end the call. */
+[data-phase='waiting'] footer,
+[data-phase='talking'] footer {
+  visibility: hidden;
+}
+
+[data-phase='waiting'] nav,
+[data-phase='talking'] nav {
+  display: none;
+}
+
+/* On a short screen the state's details need the room. */
+@media (max-height: 740px) {
+  [data-phase='talking'] header > svg,
+  [data-phase='ended'] header > svg,
+  [data-phase='talking'] footer {
+    display: none;
+  }
+
+  [data-phase='talking'] h1,
+  [data-phase='ended'] h1 {
+    font-size: 1.5rem;
+  }
+}
+
+#details h2 {
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+
+#details > * + .hint {
+  margin-top: 12px;
+}
+
+[role='timer'] {
+  margin-top: 0;
+  color: var(--secondary-text);
+  font-variant-numeric: tabular-nums;
+}
+
+.safety-code {
+  padding-inline: 8px;
+}
+
+.safety-code ol {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  row-gap: 8px;
+  margin: 8px 0 12px;
+  padding: 0;
+  list-style: none;
+}
+
+/* Three to a row leaves room for the longest names without breaking a word. */
+.safety-code li {
+  width: 33.3%;
+  padding: 0 2px;
+  font-size: 0.8125rem;
+  line-height: 1.2;
+  hyphens: auto;
+}
+
+.emoji {
+  display: block;
+  font-size: 2.25rem;
+}
+
+.mute {
+  width: 104px;
+  height: 100%;
+  margin-inline-end: 12px;
+  padding: 6px 4px;
+  color: var(--text);
+  font-size: 0.8125rem;
+  line-height: 1.15;
+}
+
+.mute svg {
+  display: block;
+  width: 26px;
+  height: 26px;
+  margin: 0 auto 4px;
+}
+
+.mute[aria-pressed='true'] {
+  background: var(--text);
+  color: var(--background);
+}
+
+#main-button {
+  min-width: 0;
+}
+
+.hear,
+.reply {
+  margin-top: 16px;
+  background: var(--accent);
+  color: var(--background);
+}
+
+.hear svg {
+  margin-inline-end: 8px;
+}
+
+.notes {
+  margin-top: 16px;
+}
+
+.note {
+  margin-top: 8px;
+}
+
+[aria-busy='true'] .note {
+  color: var(--secondary-text);
+  cursor: progress;
+}
+
+.card .title {
+  margin-top: 0;
+}
+
+.reply .title {
+  font-size: 1.625rem;
+}
+
+.sent-note h2 {
+  color: var(--secondary-text);
+}
+
+.steps {
+  padding-inline-start: 2.25em;
+  text-align: start;
+}
+
+.steps li + li {
+  margin-top: 8px;
+}

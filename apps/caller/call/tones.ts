@@ -1,0 +1,79 @@
+/** The ringback tone and the reply chime, synthesized so that they cost no download. */
+
+interface Beep {
+  frequencyHz: number;
+  startSec: number;
+  durationSec: number;
+}
+
+/** The ITU-T E.180 ringing tone that most countries use. */
+const RINGBACK: Beep[] = [{ frequencyHz: 425, startSec: 0, durationSec: 1 }];
+const RINGBACK_PERIOD_MS = 4_000;
+const REPLY_CHIME: Beep[] = [
+  { frequencyHz: 880, startSec: 0, durationSec: 0.15 },
+  { frequencyHz: 1320, startSec: 0.18, durationSec: 0.35 },
+];
+const VOLUME = 0.25;
+/** A tone that starts or stops abruptly clicks. */
+const FADE_SEC = 0.02;
+
+export interface Tones {
+  /** Safari starts audio only during a tap or while the microphone is open, so call it then. */
+  unlock(): void;
+  setRingback(isPlaying: boolean): void;
+  playReplyChime(): void;
+  /** Releases the audio device, until the next `unlock`. */
+  close(): void;
+}
+
+function playBeep(context: AudioContext, beep: Beep): OscillatorNode {
+  const startTime = context.currentTime + beep.startSec;
+  const endTime = startTime + beep.durationSec;
+  const envelope = new GainNode(context, { gain: 0 });
+  envelope.gain
+    .setValueAtTime(0, startTime)
+    .linearRampToValueAtTime(VOLUME, startTime + FADE_SEC)
+    .setValueAtTime(VOLUME, endTime - FADE_SEC)
+    .linearRampToValueAtTime(0, endTime);
+
+  const oscillator = new OscillatorNode(context, { frequency: beep.frequencyHz });
+  oscillator.connect(envelope).connect(context.destination);
+  oscillator.start(startTime);
+  oscillator.stop(endTime);
+  return oscillator;
+}
+
+export function createTones(): Tones {
+  let context: AudioContext | null = null;
+  let oscillators: OscillatorNode[] = [];
+  let ringbackTimer: number | null = null;
+
+  function playBeeps(beeps: Beep[]): void {
+    const openContext = context;
+    if (!openContext) return;
+    // iOS suspends a context when the audio session changes, as it does when a call ends.
+    openContext.resume().catch(() => undefined);
+    oscillators = beeps.map((beep) => playBeep(openContext, beep));
+  }
+
+  return {
+    unlock: () => {
+      context ??= new AudioContext();
+    },
+    setRingback: (isPlaying) => {
+      if (isPlaying && ringbackTimer === null) {
+        playBeeps(RINGBACK);
+        ringbackTimer = window.setInterval(() => playBeeps(RINGBACK), RINGBACK_PERIOD_MS);
+      } else if (!isPlaying && ringbackTimer !== null) {
+        clearInterval(ringbackTimer);
+        ringbackTimer = null;
+        for (const oscillator of oscillators) oscillator.stop();
+      }
+    },
+    playReplyChime: () => playBeeps(REPLY_CHIME),
+    close: () => {
+      void context?.close();
+      context = null;
+    },
+  };
+}

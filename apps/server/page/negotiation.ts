@@ -1,0 +1,24 @@
+/** Chooses the language and the content encoding of a response. */
+import type { FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
+
+const DEFAULT_LANGUAGE = 'en';
+/** In our order of preference. Browsers list gzip first, although Brotli is smaller. */
+const COMPRESSED_ENCODINGS = ['br', 'gzip'] as const;
+
+export type Encoding = (typeof COMPRESSED_ENCODINGS)[number] | 'identity';
+
+/** The picker's `?lang=` comes first, then `Accept-Language`. Regions are ignored: pt-BR is pt. */
+export function selectLanguage(request: FastifyRequest, languages: string[]): string {
+  const { lang } = request.query as Record<string, unknown>;
+  const pickedTags = typeof lang === 'string' ? [lang] : [];
+  const requestedLanguages = [...pickedTags, ...new Negotiator(request).languages()].map((tag) =>
+    tag.toLowerCase().replace(/[^a-z].*/, ''),
+  );
+  return requestedLanguages.find((language) => languages.includes(language)) ?? DEFAULT_LANGUAGE;
+}
+
+export function selectEncoding(request: FastifyRequest): Encoding {
+  const negotiator = new Negotiator(request);
+  return COMPRESSED_ENCODINGS.find((encoding) => negotiator.encoding([encoding])) ?? 'identity';
+}
