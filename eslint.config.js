@@ -39,7 +39,12 @@ const NO_DEVICE_LIBRARIES = {
 };
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', 'apps/phone/{ios,android}/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/test-results/',
+    '{apps/phone,dev/device}/{ios,android}/',
+  ]),
   javascript.configs.recommended,
   typescript.configs.recommended,
   {
