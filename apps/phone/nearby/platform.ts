@@ -28,7 +28,7 @@ export interface RadioSession {
   disconnect(address: string): void;
   /** Packets arrive in order or not at all. The radio may queue them without a bound. */
   send(address: string, packet: Uint8Array): void;
-  /** Scanning competes with voice for airtime. */
+  /** Scanning competes with voice for airtime. Idempotent. */
   setScanning(isScanning: boolean): void;
   /** Makes this phone undiscoverable, and keeps its connections. */
   stopAdvertising(): void;
@@ -60,4 +60,6 @@ export interface NearbyPlatform {
   /** Fastest first. */
   radios: Radio[];
   audio: NearbyAudio;
+  /** Stops the screen from locking by itself, which would end a talk. */
+  setKeepAwake(shouldKeepAwake: boolean): void;
 }
