@@ -16,6 +16,7 @@ interface CallControlProps {
   label: string;
   icon: LucideIcon;
   appearance: keyof typeof APPEARANCES;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
@@ -24,11 +25,12 @@ export function CallControl({
   label,
   icon: Icon,
   appearance,
+  isDisabled,
   onPress,
 }: CallControlProps): ReactNode {
   const colors = APPEARANCES[appearance];
   return (
-    <Touchable label={label} onPress={onPress} style={styles.control}>
+    <Touchable label={label} isDisabled={isDisabled} onPress={onPress} style={styles.control}>
       <View style={[styles.circle, { backgroundColor: colors.background }]}>
         <Icon size={30} strokeWidth={1.9} color={colors.icon} />
       </View>

@@ -1,6 +1,5 @@
 /** The in-call view of link calls and of Nearby Talk. */
 import { getCallState, type Call, type CallState } from '@call-link/core/call/call.ts';
-import type { CallEndReason } from '@call-link/core/call/transport.ts';
 import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual, useSelector } from '@xstate/react';
 import Ban from 'lucide-react-native/icons/ban';
@@ -9,7 +8,6 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,18 +30,6 @@ const STATUS_TEXTS: Record<CallState['status'], string> = {
   ended: 'Call ended',
 };
 
-/** Why a call ended, for the endings that neither person chose. */
-export const CALL_FAILURE_TEXTS: Partial<Record<CallEndReason, string>> = {
-  failed: 'The call could not connect. Check your connection, so that the next try gets through.',
-  'connection-lost': 'The connection was lost and did not come back.',
-  'microphone-failed':
-    'The microphone is not available. Allow it in Settings, and close any app that is using it.',
-  'decryption-failed': 'The audio could not be decrypted, so none was played. A new call may work.',
-  'verification-failed':
-    'The security check failed. Someone may have interfered, so the call was stopped.',
-  'time-limit': 'A call can last up to 4 hours.',
-};
-
 interface CallViewProps {
   call: Call;
   /** The link's name, or the nearby phone's nickname. */
@@ -52,18 +38,15 @@ interface CallViewProps {
   speaker?: { isOn: boolean; onChange: (isOn: boolean) => void };
   /** Absent where there is no link to block. */
   onReport?: () => void;
-  /** Leaves the view after the call. Absent where the view is unmounted as soon as the call ends. */
-  onClose?: () => void;
 }
 
 /** Fills the whole screen, so its route must hide the navigation header. */
-export function CallView({ call, title, speaker, onReport, onClose }: CallViewProps): ReactNode {
+export function CallView({ call, title, speaker, onReport }: CallViewProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const state = useSelector(call.actor, getCallState, shallowEqual);
-  const failureText = state.endReason && CALL_FAILURE_TEXTS[state.endReason];
   const isEnded = state.status === 'ended';
-  useAnnouncement(failureText ?? STATUS_TEXTS[state.status]);
+  useAnnouncement(STATUS_TEXTS[state.status]);
 
   return (
     <View style={styles.view}>
@@ -86,12 +69,7 @@ export function CallView({ call, title, speaker, onReport, onClose }: CallViewPr
           </AppText>
           <CallStatusText state={state} />
         </View>
-        {failureText && (
-          <AppText color="onSolid" isCentered>
-            {failureText}
-          </AppText>
-        )}
-        {!isEnded && state.safetyCode && (
+        {state.safetyCode && (
           <View style={styles.panel}>
             <SafetyCodeView safetyCode={state.safetyCode} nameColor={DARK_COLORS.text} />
             <AppText variant="footnote" isCentered style={[styles.secondaryText, styles.hint]}>
@@ -103,33 +81,29 @@ export function CallView({ call, title, speaker, onReport, onClose }: CallViewPr
 
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
         <View style={styles.controls}>
-          {isEnded && onClose && (
-            <CallControl label="Close" icon={X} appearance="off" onPress={onClose} />
+          <CallControl
+            label={state.isMuted ? 'Unmute' : 'Mute'}
+            icon={state.isMuted ? MicOff : Mic}
+            appearance={state.isMuted ? 'on' : 'off'}
+            isDisabled={isEnded}
+            onPress={() => call.setMuted(!state.isMuted)}
+          />
+          {speaker && (
+            <CallControl
+              label={speaker.isOn ? 'Speaker off' : 'Speaker'}
+              icon={Volume2}
+              appearance={speaker.isOn ? 'on' : 'off'}
+              isDisabled={isEnded}
+              onPress={() => speaker.onChange(!speaker.isOn)}
+            />
           )}
-          {!isEnded && (
-            <>
-              <CallControl
-                label={state.isMuted ? 'Unmute' : 'Mute'}
-                icon={state.isMuted ? MicOff : Mic}
-                appearance={state.isMuted ? 'on' : 'off'}
-                onPress={() => call.setMuted(!state.isMuted)}
-              />
-              {speaker && (
-                <CallControl
-                  label={speaker.isOn ? 'Speaker off' : 'Speaker'}
-                  icon={Volume2}
-                  appearance={speaker.isOn ? 'on' : 'off'}
-                  onPress={() => speaker.onChange(!speaker.isOn)}
-                />
-              )}
-              <CallControl
-                label="Hang up"
-                icon={PhoneOff}
-                appearance="end"
-                onPress={() => call.hangUp()}
-              />
-            </>
-          )}
+          <CallControl
+            label="Hang up"
+            icon={PhoneOff}
+            appearance="end"
+            isDisabled={isEnded}
+            onPress={() => call.hangUp()}
+          />
         </View>
         {onReport && (
           <Touchable

@@ -1,8 +1,9 @@
 import { nameSafetyCode } from '@call-link/core/crypto/safety-emoji-names.ts';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../ui/app-text.tsx';
-import { MAX_FONT_SCALE, SPACING } from '../ui/theme.ts';
+import { SPACING } from '../ui/theme.ts';
+import { useFontScale } from '../ui/use-font-scale.ts';
 
 const ITEM_BASE_WIDTH = 48;
 
@@ -13,8 +14,7 @@ interface SafetyCodeViewProps {
 
 /** The five emoji, each with its name, so that two people can read them to each other. */
 export function SafetyCodeView({ safetyCode, nameColor }: SafetyCodeViewProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = ITEM_BASE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const flexBasis = ITEM_BASE_WIDTH * useFontScale();
   const namedEmoji = nameSafetyCode(safetyCode);
   return (
     <View

@@ -1,10 +1,11 @@
 /** Compact options that wrap onto as many lines as the text size needs. */
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './app-text.tsx';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 import { useColors } from './use-colors.ts';
+import { useFontScale } from './use-font-scale.ts';
 
 interface ChoiceGridProps {
   /** The accessible name of the whole set. */
@@ -41,8 +42,8 @@ export function Choice({
   onPress,
 }: ChoiceProps): ReactNode {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
-  const scaledColumnCount = Math.max(2, Math.floor(columnCount / Math.max(1, fontScale)));
+  const fontScale = useFontScale();
+  const scaledColumnCount = Math.max(2, Math.floor(columnCount / fontScale));
   return (
     <View style={[styles.cell, { width: `${100 / scaledColumnCount}%` }]}>
       <Touchable

@@ -1,9 +1,20 @@
 /** Asks the owner before something is lost. */
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ConfirmationSheet, type Confirmation } from './confirmation-sheet.tsx';
+import { Button } from './button.tsx';
+import { Sheet } from './sheet.tsx';
 
-type RequestConfirmation = (confirmation: Confirmation) => void;
+interface Confirmation {
+  title: string;
+  /** Names what is lost. */
+  message: string;
+  /** Names the destructive action. */
+  confirmLabel: string;
+  onConfirm: () => void;
+}
+
+/** Passing null withdraws the current confirmation. */
+type RequestConfirmation = (confirmation: Confirmation | null) => void;
 
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);
 
@@ -16,13 +27,24 @@ export function useConfirmation(): RequestConfirmation {
 /** Draws the current confirmation above `children`, and hides those from screen readers meanwhile. */
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const closeSheet = (): void => setConfirmation(null);
   return (
     <ConfirmationContext value={setConfirmation}>
       <View aria-hidden={confirmation !== null} collapsable={false} style={styles.content}>
         {children}
       </View>
       {confirmation && (
-        <ConfirmationSheet confirmation={confirmation} onClose={() => setConfirmation(null)} />
+        <Sheet title={confirmation.title} message={confirmation.message} onClose={closeSheet}>
+          <Button
+            label={confirmation.confirmLabel}
+            variant="destructive"
+            onPress={() => {
+              closeSheet();
+              confirmation.onConfirm();
+            }}
+          />
+          <Button label="Cancel" variant="neutral" onPress={closeSheet} />
+        </Sheet>
       )}
     </ConfirmationContext>
   );

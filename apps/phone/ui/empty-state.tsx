@@ -1,33 +1,18 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './app-text.tsx';
-import { IconBadge } from './icon-badge.tsx';
-import { SPACING, type Tone } from './theme.ts';
+import { PageHeading } from './page-heading.tsx';
+import { SPACING } from './theme.ts';
 
-interface EmptyStateProps {
-  icon: LucideIcon;
-  tone?: Tone;
-  title: string;
-  /** Says what to do next. */
-  message: string;
+interface EmptyStateProps extends ComponentProps<typeof PageHeading> {
   /** The action that `message` suggests. */
   children?: ReactNode;
 }
 
-/** Fills the space of content that is absent or could not be loaded. */
-export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
+/** Fills the space of content that is absent or could not be loaded, and says what to do next. */
+export function EmptyState({ children, ...heading }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} size="large" />
-      <View style={styles.texts}>
-        <AppText role="heading" variant="title" isCentered>
-          {title}
-        </AppText>
-        <AppText variant="callout" color="secondaryText" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <PageHeading {...heading} />
       {children}
     </View>
   );
@@ -41,5 +26,4 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.lg,
   },
-  texts: { alignSelf: 'stretch', gap: SPACING.xs },
 });

@@ -29,9 +29,8 @@ export function formatCountdown(remainingMs: number): string {
   return `${days}d ${hours}h`;
 }
 
-/** Returns the two largest units in words: "30 minutes", "24 hours" or "2 days 3 hours". */
+/** Returns a minute or more in its two largest units: "30 minutes", "24 hours" or "2 days 3 hours". */
 export function formatDuration(totalSec: number): string {
-  if (totalSec < MINUTE_SEC) return formatCount(Math.max(0, Math.floor(totalSec)), 'second');
   if (totalSec === DAY_SEC) return '24 hours';
 
   const { days, hours, minutes } = splitDuration(totalSec);
@@ -40,6 +39,17 @@ export function formatDuration(totalSec: number): string {
   if (hours > 0) parts.push(formatCount(hours, 'hour'));
   if (minutes > 0 && days === 0) parts.push(formatCount(minutes, 'minute'));
   return parts.join(' ');
+}
+
+/** Like `formatDuration`, for narrow controls: "30 min". */
+export function formatShortDuration(totalSec: number): string {
+  return formatDuration(totalSec).replace(/minutes?/, 'min');
+}
+
+/** Returns "just now" or "3 min ago". */
+export function formatElapsedTime(elapsedMs: number): string {
+  const elapsedSec = elapsedMs / 1000;
+  return elapsedSec < MINUTE_SEC ? 'just now' : `${formatShortDuration(elapsedSec)} ago`;
 }
 
 const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };

@@ -1,15 +1,17 @@
+/** Text inputs for a `Group`, which shows their hint and their error. */
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { AppText } from './app-text.tsx';
 import { MAX_FONT_SCALE, RADIUS, SPACING, TEXT_STYLES } from './theme.ts';
 import { useColors } from './use-colors.ts';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
-  /** The accessible name. The enclosing `Group` shows the title, the hint and the error. */
+interface TextFieldProps extends TextInputProps {
+  /** The accessible name. */
   label: string;
 }
 
-/** A text input that fills one row of a `Group`. */
-export function TextField({ label, ...inputProps }: TextFieldProps): ReactNode {
+/** An input that fills its row. The group's title is its visible label. */
+export function TextField({ label, style, ...inputProps }: TextFieldProps): ReactNode {
   const colors = useColors();
   return (
     <TextInput
@@ -18,9 +20,26 @@ export function TextField({ label, ...inputProps }: TextFieldProps): ReactNode {
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
       clearButtonMode="while-editing"
-      style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        { color: colors.text },
+        style,
+      ]}
       {...inputProps}
     />
+  );
+}
+
+/** An input for a short value, with its label before it. */
+export function TextFieldRow(props: TextFieldProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <AppText aria-hidden style={styles.rowLabel}>
+        {props.label}
+      </AppText>
+      <TextField clearButtonMode="never" style={styles.rowInput} {...props} />
+    </View>
   );
 }
 
@@ -31,5 +50,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.group,
     fontSize: TEXT_STYLES.body.fontSize,
   },
-  multiline: { minHeight: 120, paddingVertical: SPACING.lg, textAlignVertical: 'top' },
+  multiline: { minHeight: 88, paddingVertical: SPACING.lg, textAlignVertical: 'top' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
+  rowLabel: { maxWidth: '50%' },
+  rowInput: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

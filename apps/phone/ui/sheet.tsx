@@ -11,30 +11,23 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './app-text.tsx';
-import { Button } from './button.tsx';
 import { RADIUS, SPACING } from './theme.ts';
 import { useAnnouncement } from './use-announcement.ts';
 import { useColors } from './use-colors.ts';
 
 const ENTRANCE_DURATION_MS = 200;
 
-/** A question before a destructive action. */
-export interface Confirmation {
+interface SheetProps {
   title: string;
-  /** Names what is lost. */
   message: string;
-  /** Names the action. */
-  confirmLabel: string;
-  onConfirm: () => void;
-}
-
-interface ConfirmationSheetProps {
-  confirmation: Confirmation;
+  /** Called for a tap outside the sheet, Android's back button and a screen reader's escape. */
   onClose: () => void;
+  /** The sheet's buttons. */
+  children: ReactNode;
 }
 
-export function ConfirmationSheet({ confirmation, onClose }: ConfirmationSheetProps): ReactNode {
-  const { title, message, confirmLabel, onConfirm } = confirmation;
+/** A modal message at the bottom of the screen. Mount it above the navigator. */
+export function Sheet({ title, message, onClose, children }: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [progress] = useState(() => new Animated.Value(0));
@@ -89,15 +82,7 @@ export function ConfirmationSheet({ confirmation, onClose }: ConfirmationSheetPr
             {message}
           </AppText>
         </ScrollView>
-        <Button
-          label={confirmLabel}
-          variant="destructive"
-          onPress={() => {
-            onClose();
-            onConfirm();
-          }}
-        />
-        <Button label="Cancel" variant="neutral" onPress={onClose} />
+        {children}
       </Animated.View>
     </Animated.View>
   );
