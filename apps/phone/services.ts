@@ -11,7 +11,7 @@ import type { NoticeService } from './notices/notice-service.ts';
 import type { PermissionService } from './onboarding/permission-service.ts';
 import type { Platform } from './platform.ts';
 import type { ReplyService } from './replies/reply-service.ts';
-import type { ReadonlyStore } from './state/readonly-store.ts';
+import type { Outbox } from './sync/outbox.ts';
 import type { TestRingService } from './test-ring/test-ring-service.ts';
 
 export interface Services {
@@ -27,7 +27,7 @@ export interface Services {
   testRing: TestRingService;
   notices: NoticeService;
   nearby: NearbyService;
-  outbox: { store: ReadonlyStore<{ hasDelayedDeletions: boolean }> };
+  outbox: Pick<Outbox, 'store'>;
   /** Fetches missed calls and link changes. It never rejects: a failed sync is retried later. */
   syncNow: () => Promise<void>;
   /** Resolves once the phone is erased and back at the age gate. It works offline. */

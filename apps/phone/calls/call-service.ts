@@ -1,28 +1,142 @@
+/** Decides what a ring on a link leads to, and holds the one current call for the screens. */
 import type { Call } from '@call-link/core/call/call.ts';
 import type { ReportReason } from '@call-link/core/protocol/api.ts';
-import type { MissedCause } from '../history/call-record.ts';
+import type { CallRingPush } from '@call-link/core/protocol/push.ts';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { readRecord } from '../history/record-repository.ts';
+import type { LinkDeletion } from '../links/link-deletion.ts';
+import type { LinkStore } from '../links/link-store.ts';
 import type { ReadonlyStore } from '../state/readonly-store.ts';
+import type { Database } from '../storage/database.ts';
+import { getFailure, type CallFailure } from './call-ending.ts';
+import type { Line } from './line.ts';
+import { startLinkCall, type LinkCall, type LinkCallParts } from './link-call.ts';
+import type { RingHandler, StartRing, SystemCallHandle } from './ring-dispatcher.ts';
+import type { SystemCalls } from './system-calls.ts';
 
 export interface CurrentCall {
   callId: string;
   linkId: string;
   linkName: string;
+  /** Hang up and mute through it: the system's call UI follows. */
   call: Call;
+  /** False while it rings, when only the system's call UI shows it. */
   isAccepted: boolean;
   safetyCode: string | null;
 }
 
-export type CallFailure = MissedCause | 'connection-lost';
-
 export interface CallsState {
   currentCall: CurrentCall | null;
   isSpeakerOn: boolean;
+  /** Why the last accepted call failed. It stays until a screen has shown it. */
   failure: CallFailure | null;
 }
 
 export interface CallService {
   store: ReadonlyStore<CallsState>;
   setSpeakerOn: (isSpeakerOn: boolean) => Promise<void>;
+  /** Reports the current or a past call, and deletes its link. It works offline. */
   reportAndBlock: (callId: string, reason: ReportReason) => Promise<void>;
   clearFailure: () => void;
+  /** For the ring dispatcher. */
+  startRing: StartRing<CallRingPush>;
+  /** For the ring dispatcher. */
+  handleSpeakerChange: (isSpeakerOn: boolean) => void;
+}
+
+interface CallServiceParts extends LinkCallParts {
+  database: Database;
+  systemCalls: SystemCalls;
+  line: Line;
+  linkStore: LinkStore;
+  linkDeletion: LinkDeletion;
+  syncNow: () => Promise<void>;
+}
+
+export function createCallService(parts: CallServiceParts): CallService {
+  const { database, systemCalls, line, linkStore, linkDeletion, syncNow, reportError } = parts;
+  const store = createStore<CallsState>(() => ({
+    currentCall: null,
+    isSpeakerOn: false,
+    failure: null,
+  }));
+
+  function publishCall(ring: CallRingPush, linkCall: LinkCall): void {
+    const state = linkCall.getState();
+    if (state.status === 'ended') {
+      store.setState({ currentCall: null, isSpeakerOn: false, failure: getFailure(state) });
+      return;
+    }
+    const currentCall: CurrentCall = {
+      callId: ring.sessionId,
+      linkId: ring.linkId,
+      linkName: ring.linkName,
+      call: linkCall.call,
+      isAccepted: state.status !== 'ringing',
+      safetyCode: state.safetyCode,
+    };
+    if (!shallow(currentCall, store.getState().currentCall)) store.setState({ currentCall });
+  }
+
+  function startRing(pushedRing: CallRingPush, systemCall: SystemCallHandle): RingHandler | null {
+    const link = linkStore.getLink(pushedRing.linkId);
+    if (!link) {
+      systemCall.endCall('unanswered');
+      linkDeletion
+        .deleteUnknownLink(pushedRing.linkId)
+        .catch((error) => reportError('unknown-link-deletion-failed', error));
+      return null;
+    }
+
+    const ring = { ...pushedRing, linkName: link.name };
+    const linkCall = startLinkCall(ring, systemCall, parts);
+    const releaseLine = line.tryAcquire();
+    if (!releaseLine) {
+      linkCall.call.abort('busy');
+      return null;
+    }
+
+    linkCall.call.addListener(({ status }) => {
+      if (status === 'ended') {
+        releaseLine();
+        void syncNow();
+      }
+      publishCall(ring, linkCall);
+    });
+    publishCall(ring, linkCall);
+    return linkCall;
+  }
+
+  async function reportAndBlock(callId: string, reason: ReportReason): Promise<void> {
+    const { currentCall } = store.getState();
+    // The owner hears nothing more from this moment, however slow or broken the storage is.
+    if (currentCall?.callId === callId) currentCall.call.hangUp();
+
+    const record = await readRecord(database, callId);
+    // No record means that its link has been deleted already, as by a second tap.
+    if (!record) return;
+    const { linkId, callerFingerprint } = record;
+    await linkDeletion.deleteLink(linkId, { reason, callerFingerprint });
+  }
+
+  linkStore.addRemovalListener(() => {
+    const { currentCall } = store.getState();
+    if (currentCall && !linkStore.getLink(currentCall.linkId)) currentCall.call.hangUp();
+  });
+
+  return {
+    store,
+    setSpeakerOn: async (isSpeakerOn) => {
+      await systemCalls.setSpeakerOn(isSpeakerOn);
+      if (store.getState().currentCall) store.setState({ isSpeakerOn });
+    },
+    reportAndBlock,
+    clearFailure: () => store.setState({ failure: null }),
+    startRing,
+    handleSpeakerChange: (isSpeakerOn) => {
+      // Between calls the speaker is the default route, which says nothing about the next call.
+      if (store.getState().currentCall) store.setState({ isSpeakerOn });
+    },
+  };
 }

@@ -1,13 +1,8 @@
+/** The age gate, the onboarding progress and the nickname. None of them needs the server. */
+import type { ServerClock } from '../api/server-clock.ts';
 import type { ReadonlyStore } from '../state/readonly-store.ts';
-
-export type OnboardingStep = 'age-gate' | 'permissions' | 'done';
-
-export interface DeviceState {
-  onboardingStep: OnboardingStep;
-  /** False locks link creation. */
-  isAgeConfirmed: boolean;
-  nickname: string;
-}
+import type { OnboardingStep } from './device-repository.ts';
+import type { DeviceState, DeviceStore } from './device-store.ts';
 
 export interface DeviceService {
   store: ReadonlyStore<DeviceState>;
@@ -17,4 +12,29 @@ export interface DeviceService {
   completeOnboarding: () => Promise<void>;
   /** `nickname` is the output of `validateNickname`. */
   setNickname: (nickname: string) => Promise<void>;
+}
+
+interface DeviceServiceParts {
+  deviceStore: DeviceStore;
+  clock: ServerClock;
+}
+
+export function createDeviceService({ deviceStore, clock }: DeviceServiceParts): DeviceService {
+  const { store, updateDevice } = deviceStore;
+
+  function getStepAfterAgeGate(): OnboardingStep {
+    return store.getState().onboardingStep === 'done' ? 'done' : 'permissions';
+  }
+
+  return {
+    store,
+    confirmAge: () =>
+      updateDevice({
+        ageConfirmedAt: clock.getServerTime(),
+        onboardingStep: getStepAfterAgeGate(),
+      }),
+    declineAge: () => updateDevice({ onboardingStep: getStepAfterAgeGate() }),
+    completeOnboarding: () => updateDevice({ onboardingStep: 'done' }),
+    setNickname: (nickname) => updateDevice({ nickname }),
+  };
 }

@@ -4,7 +4,7 @@
  *   active <-> paused <-> quiet  ->  expired  ->  deleted
  *
  * The machine has no timers: a 30-day delay overflows `setTimeout`, and timers stop while the phone
- * sleeps. `link-store.ts` sends it the time instead.
+ * sleeps. `link-list.ts` sends it the time instead.
  */
 import {
   getLinkStatus,
