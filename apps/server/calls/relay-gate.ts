@@ -1,0 +1,53 @@
+/** Keeps the gate of this process's relay equal to the state in each call's row. */
+import type { Queries } from '../database/database.ts';
+import type { Relay } from '../relay/relay.ts';
+import { readSnapshots, type CallSnapshot } from './call-snapshot.ts';
+
+export interface RelayGate {
+  applySnapshot(call: CallSnapshot): void;
+  /** Reads the row of every relayed call, in case the bus has lost an event. */
+  reconcile(): Promise<void>;
+}
+
+/** An expired lease shows only that the database lost sight of the call. Voice may still flow. */
+function hasLostLease({ status }: CallSnapshot): boolean {
+  return status.state === 'ended' && status.reason === 'connection-lost';
+}
+
+export function createRelayGate({
+  database,
+  relay,
+}: {
+  database: Queries;
+  relay: Relay;
+}): RelayGate {
+  /** The live calls that were assigned to this relay. An ended call's row names no relay. */
+  const assignedCallIds = new Set<string>();
+
+  function setCallState({ id, status }: CallSnapshot): void {
+    relay.setCallState(id, status.state);
+    if (status.state === 'ended') assignedCallIds.delete(id);
+    else assignedCallIds.add(id);
+  }
+
+  function isAssigned(call: CallSnapshot): boolean {
+    if (assignedCallIds.has(call.id)) return true;
+    return relay.listHealthyEndpoints().some(({ id, isGated }) => isGated && id === call.relay?.id);
+  }
+
+  return {
+    applySnapshot: (call) => {
+      if (isAssigned(call) && !hasLostLease(call)) setCallState(call);
+    },
+    reconcile: async () => {
+      const relayedCalls = await relay.listCalls();
+      const activeCallIds = new Set(
+        relayedCalls.filter(({ isActive }) => isActive).map(({ callId }) => callId),
+      );
+      const callIds = new Set([...assignedCallIds, ...relayedCalls.map(({ callId }) => callId)]);
+      for (const call of await readSnapshots(database, [...callIds])) {
+        if (!hasLostLease(call) || !activeCallIds.has(call.id)) setCallState(call);
+      }
+    },
+  };
+}

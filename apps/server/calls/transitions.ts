@@ -1,0 +1,77 @@
+/**
+ * What the two sides do to a call: ringing -> connected -> ended, or ringing -> ended. Each
+ * transition is a conditional update, and a side that loses a race is told the stored state.
+ */
+import type { LeaveReason, Role } from '@call-link/core/protocol/signalling.ts';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context.ts';
+import type { Queries } from '../database/database.ts';
+import { readSnapshot, SNAPSHOT_COLUMNS, toSnapshot, type CallSnapshot } from './call-snapshot.ts';
+import { endCall, type EndRule } from './end-calls.ts';
+import { LEASE_DURATION_MS } from './leases.ts';
+import { isLinkExpired, listRingTimeoutRules } from './timeouts.ts';
+
+/** A client's own ring timer may fire this much before the server's, and it leaves as `failed`. */
+const RING_TIMER_TOLERANCE_MS = 2_000;
+
+/** Records that the phone is ringing, which turns a later "Not reachable" into "No answer". */
+export async function markOwnerJoined(queries: Queries, callId: string): Promise<CallSnapshot> {
+  const row = await queries
+    .updateTable('calls')
+    .set({ has_owner_joined: true })
+    .where('id', '=', callId)
+    .where('has_owner_joined', '=', false)
+    .returning(SNAPSHOT_COLUMNS)
+    .executeTakeFirst();
+  return row ? toSnapshot(row) : readSnapshot(queries, callId);
+}
+
+export async function acceptCall(
+  { database, clock, config, bus }: ServerContext,
+  callId: string,
+): Promise<void> {
+  const nowMs = clock.now();
+  const row = await database
+    .updateTable('calls')
+    .set({
+      state: 'connected',
+      version: sql`version + 1`,
+      deadline: nowMs + config.limits.maxCallDurationMs,
+      lease_expires_at: nowMs + LEASE_DURATION_MS,
+    })
+    .where('id', '=', callId)
+    .where('state', '=', 'ringing')
+    .where('deadline', '>', nowMs)
+    .where(sql<boolean>`not ${isLinkExpired(nowMs)}`)
+    .returning(SNAPSHOT_COLUMNS)
+    .executeTakeFirst();
+  const call = row ? toSnapshot(row) : await readSnapshot(database, callId);
+  bus.publish({ type: 'call-changed', call });
+}
+
+/** The first rule that matches applies. They follow the order of states, so one always does. */
+function listLeaveRules(role: Role, reason: LeaveReason, nowMs: number): EndRule[] {
+  if (reason === 'hang-up') {
+    return [
+      { reason: role === 'owner' ? 'declined' : 'cancelled', condition: sql`state = 'ringing'` },
+      { reason: 'hung-up', condition: sql`state = 'connected'` },
+    ];
+  }
+  if (reason === 'busy' && role === 'owner') return [{ reason: 'busy', condition: sql`true` }];
+  return [
+    ...listRingTimeoutRules(nowMs + RING_TIMER_TOLERANCE_MS),
+    { reason: 'failed', condition: sql`true` },
+  ];
+}
+
+export async function leaveCall(
+  context: ServerContext,
+  callId: string,
+  role: Role,
+  reason: LeaveReason,
+): Promise<void> {
+  for (const rule of listLeaveRules(role, reason, context.clock.now())) {
+    if (await endCall(context, callId, rule)) return;
+  }
+  context.bus.publish({ type: 'call-changed', call: await readSnapshot(context.database, callId) });
+}

@@ -1,0 +1,91 @@
+/** A connection pool that fails quickly during an outage and holds no dead connection after it. */
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+const DEFAULT_MAX_CONNECTIONS = 10;
+const DEFAULT_QUERY_TIMEOUT_MS = 4_000;
+const CONNECT_TIMEOUT_MS = 4_000;
+
+/** SQLSTATE: connection, read-only standby, deadlock, resources, shutdown or cancellation. */
+const TRANSIENT_SQL_STATE = /^(08|25006|25P03|40|53|57)/;
+
+export interface PoolOptions {
+  maxConnections?: number;
+  /** 0 disables the timeout. */
+  queryTimeoutMs?: number;
+}
+
+/** PostgreSQL was unreachable, too slow or overloaded. The same query may succeed later. */
+export class DatabaseUnavailableError extends Error {
+  override name = 'DatabaseUnavailableError';
+
+  constructor(cause: unknown) {
+    super('PostgreSQL is unavailable', { cause });
+  }
+}
+
+export function getClientConfig(
+  url: string,
+  queryTimeoutMs = DEFAULT_QUERY_TIMEOUT_MS,
+): pg.ClientConfig {
+  // Every bigint column holds epoch milliseconds or a count, which a double represents exactly.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  return {
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+    // With these two, PostgreSQL releases the locks of a process that it can no longer reach.
+    statement_timeout: queryTimeoutMs,
+    idle_in_transaction_session_timeout: queryTimeoutMs,
+  };
+}
+
+function isStatementError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && !TRANSIENT_SQL_STATE.test(error.code ?? '');
+}
+
+/** pg would reuse a connection whose query has timed out, and queue the next query behind it. */
+function discardOnFailure(client: pg.PoolClient): PostgresPoolClient {
+  let failure: DatabaseUnavailableError | undefined;
+
+  async function runQuery(text: string, parameters: unknown[]): Promise<pg.QueryResult> {
+    if (failure) throw failure;
+    try {
+      return await client.query(text, parameters);
+    } catch (error) {
+      if (isStatementError(error)) throw error;
+      failure = new DatabaseUnavailableError(error);
+      throw failure;
+    }
+  }
+
+  // The cast drops Kysely's overload for cursors, which the server does not use.
+  return {
+    query: runQuery,
+    release: () => client.release(failure),
+  } as unknown as PostgresPoolClient;
+}
+
+export function createPool(url: string, options: PoolOptions): PostgresPool {
+  const pool = new pg.Pool({
+    ...getClientConfig(url, options.queryTimeoutMs),
+    max: options.maxConnections ?? DEFAULT_MAX_CONNECTIONS,
+  });
+  // An 'error' event with no listener ends the process. The pool drops an idle connection by
+  // itself, and one that is in use fails its next query.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  return {
+    connect: async () => {
+      try {
+        return discardOnFailure(await pool.connect());
+      } catch (error) {
+        throw new DatabaseUnavailableError(error);
+      }
+    },
+    end: () => pool.end(),
+  };
+}

@@ -1,0 +1,104 @@
+/** Accepts signalling WebSockets on the HTTP server, within the limits on sockets and messages. */
+import { randomUUID } from 'node:crypto';
+import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { parseClientMessage } from '@call-link/core/protocol/signalling-schemas.ts';
+import { SIGNALLING_PATH } from '@call-link/core/protocol/signalling.ts';
+import { WebSocketServer, type WebSocket } from 'ws';
+import type { ServerContext } from '../context.ts';
+import type { GetClientAddress } from '../http/client-address.ts';
+import { createLocalRateLimiter } from '../limits/local-rate-limiter.ts';
+import { createConnection, type Connection } from './connection.ts';
+import type { Rooms } from './rooms.ts';
+import { startSession } from './session.ts';
+
+/** For clients to answer the closing handshake when the server stops. */
+const CLOSE_TIMEOUT_MS = 1_000;
+
+export interface SignallingEndpoint {
+  /** Refuses new sockets and closes the open ones, whose clients reconnect to another process. */
+  close(): Promise<void>;
+}
+
+function refuseUpgrade(stream: Duplex, statusCode: number): void {
+  stream.on('error', () => stream.destroy());
+  const statusLine = `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`;
+  stream.end(`${statusLine}\r\nConnection: close\r\n\r\n`, () => stream.destroy());
+}
+
+export function attachSignallingEndpoint(
+  context: ServerContext,
+  {
+    httpServer,
+    rooms,
+    getClientAddress,
+  }: { httpServer: Server; rooms: Rooms; getClientAddress: GetClientAddress },
+): SignallingEndpoint {
+  const { clock, metrics, backgroundTasks } = context;
+  const { limits } = context.config;
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: SIGNALLING_PATH,
+    maxPayload: limits.maxSignalBytes,
+  });
+  const frameLimiter = createLocalRateLimiter({ rate: limits.signalsPerSocket, clock });
+  const socketCountsByAddress = new Map<string, number>();
+  const connections = new Set<Connection>();
+
+  function handleSocket(socket: WebSocket): void {
+    const socketId = randomUUID();
+    const connection = createConnection({ socket, clock });
+    const session = startSession(context, rooms, connection);
+    connections.add(connection);
+    metrics.openSockets.inc();
+
+    function countFrame(): void {
+      if (frameLimiter.consume(socketId)) connection.close('rate-limited');
+    }
+
+    socket.on('ping', countFrame);
+    socket.on('pong', countFrame);
+    socket.on('message', (data: Buffer, isBinary) => {
+      countFrame();
+      if (connection.isClosedByServer()) return;
+      const message = isBinary ? null : parseClientMessage(data.toString());
+      if (message) session.receive(message);
+      else connection.close('invalid-message');
+    });
+    socket.on('close', () => {
+      connections.delete(connection);
+      metrics.openSockets.dec();
+      backgroundTasks.start('finish-session', () => session.finish());
+    });
+  }
+
+  function changeSocketCount(address: string, difference: number): void {
+    const socketCount = (socketCountsByAddress.get(address) ?? 0) + difference;
+    if (socketCount > 0) socketCountsByAddress.set(address, socketCount);
+    else socketCountsByAddress.delete(address);
+  }
+
+  httpServer.on('upgrade', (request: IncomingMessage, stream: Duplex, head: Buffer) => {
+    const address = getClientAddress(request);
+    if ((socketCountsByAddress.get(address) ?? 0) >= limits.maxSocketsPerAddress) {
+      refuseUpgrade(stream, 429);
+      return;
+    }
+    changeSocketCount(address, 1);
+    stream.once('close', () => changeSocketCount(address, -1));
+    socketServer.handleUpgrade(request, stream, head, handleSocket);
+  });
+
+  return {
+    close: async () => {
+      const allClosed = new Promise((resolve) => socketServer.close(resolve));
+      for (const connection of connections) connection.close('server-stopping');
+      const timer = setTimeout(
+        () => socketServer.clients.forEach((socket) => socket.terminate()),
+        CLOSE_TIMEOUT_MS,
+      );
+      await allClosed;
+      clearTimeout(timer);
+    },
+  };
+}
