@@ -7,13 +7,13 @@
  *   owner  -> caller  I | E                   the caller checks I against the slug
  *   caller -> owner   C1 | C2                 the owner checks the commitment
  */
-import { x25519 } from '@noble/curves/ed25519.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import type { Role } from '../protocol/signalling.ts';
 import { deriveKey, hashWithLabel, KEY_BYTES } from './derivation.ts';
 import { deriveSlug, type KeyPair } from './link-identity.ts';
 import { deriveSafetyCode } from './safety-code.ts';
+import { x25519 } from './x25519.ts';
 
 export interface DirectionalKeys {
   send: Uint8Array;

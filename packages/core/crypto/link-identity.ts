@@ -2,11 +2,11 @@
  * Each link has its own X25519 identity key, so that two links of one owner cannot be correlated.
  * The slug is a hash of that key: the address itself authenticates the owner to the caller.
  */
-import { x25519 } from '@noble/curves/ed25519.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import { SLUG_ALPHABET, SLUG_LENGTH } from '../links/address.ts';
 import { deriveKey, hashWithLabel } from './derivation.ts';
+import { x25519 } from './x25519.ts';
 
 export interface KeyPair {
   secretKey: Uint8Array;
