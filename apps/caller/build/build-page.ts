@@ -8,7 +8,7 @@
 import { createHash } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { SAFETY_EMOJI_NAMES } from '@call-link/core/crypto/safety-emoji-names.ts';
+import cldr from '../languages/cldr/emoji-names.json' with { type: 'json' };
 import { LANGUAGES, PHRASES_BY_LANGUAGE, type Language } from '../languages/languages.ts';
 import type { LanguagePack } from '../languages/phrases.ts';
 import { createAsset, writeAsset, type Asset } from './assets.ts';
@@ -23,7 +23,7 @@ function computeCspSource(text: string): string {
 function createLanguagePack(language: Language): Asset {
   const pack: LanguagePack = {
     ...PHRASES_BY_LANGUAGE[language].call,
-    emojiNames: SAFETY_EMOJI_NAMES,
+    emojiNames: cldr.names[language],
   };
   return createAsset(language, `export default ${JSON.stringify(pack)}`);
 }

@@ -88,9 +88,9 @@ function renderUnsupportedSection(language: Language): string {
     renderHint(document.openInBrowser.hint),
     '</div>',
     '<div id="copy-link" hidden>',
-    '<p class="hint" id="link-address" dir="ltr"></p>',
     `<button id="copy-button">${escapeHtml(document.copyLink)}</button>`,
     '<p class="hint" id="copy-status" aria-live="polite"></p>',
+    '<p class="hint" id="link-address" dir="ltr"></p>',
     '</div>',
     '</div>',
   ].join('');

@@ -25,17 +25,24 @@
   display: none;
 }
 
-/* On a short screen the state's details need the room. */
-@media (max-height: 740px) {
-  [data-phase='talking'] header > svg,
-  [data-phase='ended'] header > svg,
-  [data-phase='talking'] footer {
-    display: none;
-  }
+/* Once an attempt is over, its outcome matters more than the name. */
+[data-phase='outcome'] h1 {
+  color: var(--secondary-text);
+  font-size: 1.0625rem;
+  font-weight: 600;
+}
 
-  [data-phase='talking'] h1,
-  [data-phase='ended'] h1 {
-    font-size: 1.5rem;
+[data-phase='outcome'] #status {
+  font-size: 1.5rem;
+  font-weight: 700;
+  line-height: 1.25;
+}
+
+/* On a short screen the state's details need the room. */
+@media (max-height: 720px) {
+  [data-phase='talking'] header > svg,
+  [data-phase='outcome'] header > svg {
+    display: none;
   }
 }
 
@@ -111,8 +118,8 @@
 .hear,
 .reply {
   margin-top: 16px;
-  background: var(--accent);
-  color: var(--background);
+  background: #1b62e8;
+  color: #ffffff;
 }
 
 .hear svg {
@@ -136,6 +143,15 @@
   margin-top: 0;
 }
 
+/* The square corner makes each a speech bubble, and not one more button. */
+.reply {
+  border-end-start-radius: 4px;
+}
+
+.sent-note {
+  border-end-end-radius: 4px;
+}
+
 .reply .title {
   font-size: 1.625rem;
 }
@@ -147,6 +163,7 @@
 .steps {
   padding-inline-start: 2.25em;
   text-align: start;
+  text-wrap: wrap;
 }
 
 .steps li + li {

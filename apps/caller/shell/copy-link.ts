@@ -14,10 +14,10 @@ async function copyText(element: HTMLElement): Promise<boolean> {
 }
 
 export function enableCopyLink(copiedText: string): void {
-  const address = getElement('link-address');
-  address.textContent = location.origin + location.pathname;
   getElement('copy-link').hidden = false;
   getElement('copy-button').addEventListener('click', () => {
+    const address = getElement('link-address');
+    address.textContent = location.origin + location.pathname;
     void copyText(address).then((isCopied) => {
       getElement('copy-status').textContent = isCopied ? copiedText : '';
     });

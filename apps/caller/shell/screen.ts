@@ -12,7 +12,7 @@ export interface MainButton {
 
 export interface ScreenContent {
   /** Selects the layout in the style sheets. */
-  phase: 'ready' | 'waiting' | 'talking' | 'ended';
+  phase: 'ready' | 'waiting' | 'talking' | 'outcome';
   status: string;
   button: MainButton | null;
 }

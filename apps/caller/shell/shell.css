@@ -1,22 +1,22 @@
 /* The styles of the first response. Those of later states are in call/call.css. */
 :root {
   color-scheme: light dark;
-  --background: #ffffff;
-  --surface: #f1f2f4;
-  --text: #111316;
-  --secondary-text: #575c66;
-  --accent: #1f55c9;
-  --accept: #15803d;
-  --end: #d0281c;
+  --background: #f2f2f7;
+  --surface: #ffffff;
+  --text: #0b0b0f;
+  --secondary-text: #62626b;
+  --accent: #1659d9;
+  --accept: #1a8238;
+  --end: #d92b25;
 }
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --background: #0e0f11;
-    --surface: #212328;
-    --text: #f4f5f7;
-    --secondary-text: #a7acb6;
-    --accent: #8fb2ff;
+    --background: #000000;
+    --surface: #1c1c1e;
+    --text: #ffffff;
+    --secondary-text: #a1a1aa;
+    --accent: #74a7ff;
   }
 }
 
@@ -32,13 +32,14 @@ body {
   min-height: 100vh;
   min-height: 100dvh;
   margin: auto;
-  padding: 0 20px;
+  padding: 0 16px;
   background: var(--background);
   color: var(--text);
   font:
     1.0625rem/1.4 system-ui,
     sans-serif;
   text-align: center;
+  text-wrap: balance;
   overflow-wrap: break-word;
 }
 
@@ -91,7 +92,6 @@ header > svg {
   color: var(--accent);
 }
 
-#status,
 .title {
   font-size: 1.25rem;
   font-weight: 600;
@@ -100,6 +100,7 @@ header > svg {
 #status {
   min-height: 1.4em;
   outline: 0;
+  font-size: 1.25rem;
 }
 
 .hint {
@@ -110,7 +111,7 @@ header > svg {
 .card {
   margin-top: 16px;
   padding: 16px;
-  border-radius: 16px;
+  border-radius: 20px;
   background: var(--surface);
 }
 
@@ -128,9 +129,9 @@ button,
 .button {
   width: 100%;
   min-height: 48px;
-  padding: 12px;
-  border: 0;
-  border-radius: 16px;
+  padding: 12px 16px;
+  border: 1px solid transparent; /* Drawn in forced-colors mode. */
+  border-radius: 36px;
   background: var(--surface);
   color: var(--accent);
   font: inherit;
@@ -162,9 +163,16 @@ button:active,
   outline-offset: 2px;
 }
 
+#copy-link {
+  margin-top: 12px;
+}
+
 #link-address {
-  margin: 12px 0;
   word-break: break-all;
+}
+
+:lang(ko) {
+  word-break: keep-all;
 }
 
 summary,
@@ -202,6 +210,6 @@ html:not([data-support='no-microphone-api']) #no-microphone-api {
 
 @media (min-width: 600px) and (min-height: 760px) {
   body {
-    padding: calc(50vh - 360px) 20px;
+    padding: calc(50vh - 360px) 16px;
   }
 }

@@ -51,7 +51,7 @@ export function createPageView({ screen, preset, phrases, actions }: PageViewOpt
   function renderMicrophoneHelp(problem: MicrophoneProblem): PageContent {
     const { title, instructions } = createMicrophoneHelp(problem, phrases);
     return {
-      phase: 'ended',
+      phase: 'outcome',
       status: title,
       details: [instructions, createHint(phrases.otherBrowserHint), copyLink],
       button: getStartButton(phrases.tryAgain),
@@ -74,7 +74,7 @@ export function createPageView({ screen, preset, phrases, actions }: PageViewOpt
     const { title, hint } = getEndingMessage(outcome, phrases, document.documentElement.lang);
     const details = followUp ? followUpView.render(followUp) : [];
     return {
-      phase: 'ended',
+      phase: 'outcome',
       status: title,
       details: hint ? [createHint(hint), ...details] : details,
       button: outcome.reason === 'inactive' ? null : getStartButton(phrases.callAgain),
