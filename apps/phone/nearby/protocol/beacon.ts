@@ -5,7 +5,7 @@
  */
 import { countCodePoints, normalizeName } from '@call-link/core/links/name.ts';
 import { bytesToHex, randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { MAX_NICKNAME_LENGTH } from '../device/nickname.ts';
+import { MAX_NICKNAME_LENGTH } from '../../device/nickname.ts';
 import { MAX_BEACON_BYTES } from '../platform.ts';
 
 export const PEER_ID_BYTES = 6;

@@ -17,6 +17,7 @@ import type {
   TransportEvent,
 } from '@call-link/core/call/transport.ts';
 import type { LeaveReason } from '@call-link/core/protocol/signalling.ts';
+import { getMonotonicTimeMs } from '../monotonic-time.ts';
 import type { NearbyAudio } from '../platform.ts';
 import type { EncryptedMessage, HandshakeMessage, InviteMessage } from '../protocol/messages.ts';
 import type { ControlState } from '../protocol/payload.ts';
@@ -54,7 +55,7 @@ export function createNearbyTransport(options: NearbyTransportOptions): CallTran
   const control: ControlState = { isAccepted: false, leaveReason: null };
 
   let peerState: 'unheard' | 'unauthenticated' | 'authenticated' = 'unheard';
-  let lastHeardAtMs = performance.now();
+  let lastHeardAtMs = getMonotonicTimeMs();
   let localKeys: Uint8Array | null = null;
   let voice: VoiceStream | null = null;
   let isAcceptConfirmed = false;
@@ -103,7 +104,7 @@ export function createNearbyTransport(options: NearbyTransportOptions): CallTran
   }
 
   function checkTimeouts(): void {
-    const silenceMs = performance.now() - lastHeardAtMs;
+    const silenceMs = getMonotonicTimeMs() - lastHeardAtMs;
     if (silenceMs >= STREAM_TIMEOUT_MS) setStreamUp(false);
     // Once the call is connected, the call machine's reconnect timeout applies the same limit.
     if (silenceMs >= OUT_OF_RANGE_TIMEOUT_MS && !isAcceptConfirmed) {
@@ -153,7 +154,7 @@ export function createNearbyTransport(options: NearbyTransportOptions): CallTran
   function handleHandshake(message: HandshakeMessage, connection: Connection): void {
     if (message.sessionId !== sessionId || peerState === 'authenticated') return;
     peerState = 'unauthenticated';
-    lastHeardAtMs = performance.now();
+    lastHeardAtMs = getMonotonicTimeMs();
     channel.addConnection(connection);
     if (message.type === 'keys') emit({ type: 'peer-keys', publicKeys: message.publicKeys });
     if (message.type === 'leave') handlePeerLeave(message.reason);
@@ -163,7 +164,7 @@ export function createNearbyTransport(options: NearbyTransportOptions): CallTran
     const received = channel.receive(message, connection);
     if (!received) return;
     peerState = 'authenticated';
-    lastHeardAtMs = performance.now();
+    lastHeardAtMs = getMonotonicTimeMs();
     if (received.control.leaveReason) return handlePeerLeave(received.control.leaveReason);
 
     setStreamUp(true);

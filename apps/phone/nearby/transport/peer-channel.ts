@@ -6,6 +6,7 @@
  * proves, on this phone's own clock, that the path works both ways and that the message is fresh.
  */
 import type { DirectionalKeys } from '@call-link/core/crypto/key-exchange.ts';
+import { getMonotonicTimeMs } from '../monotonic-time.ts';
 import { createMessageCipher, type MessageCipher } from '../protocol/message-cipher.ts';
 import type { EncryptedMessage, HandshakeMessage } from '../protocol/messages.ts';
 import { encodePayload, parsePayload, type ControlState } from '../protocol/payload.ts';
@@ -46,11 +47,11 @@ export interface PeerChannel {
 }
 
 export function createPeerChannel(): PeerChannel {
-  const createdAtMs = performance.now();
+  const createdAtMs = getMonotonicTimeMs();
   const paths = new Map<Connection, Path>();
   let cipher: MessageCipher | null = null;
 
-  const getElapsedMs = (): number => performance.now() - createdAtMs;
+  const getElapsedMs = (): number => getMonotonicTimeMs() - createdAtMs;
   const isRecentEcho = (timestampMs: number): boolean =>
     timestampMs > 0 && getElapsedMs() - timestampMs <= MAX_ECHO_AGE_MS;
 

@@ -4,6 +4,7 @@
  * One frame is played for each frame captured. The microphone and the speaker share a hardware
  * clock, so the device's playback queue cannot drift as it would if a timer filled it.
  */
+import { getMonotonicTimeMs } from '../monotonic-time.ts';
 import { SAMPLE_RATE_HZ, type AudioSession, type NearbyAudio } from '../platform.ts';
 import { FRAME_DURATION_MS, FRAME_SAMPLE_COUNT } from './frame-format.ts';
 import { createJitterBuffer } from './jitter-buffer.ts';
@@ -59,7 +60,7 @@ export function startVoiceStream(options: VoiceStreamOptions): VoiceStream {
   }
 
   function playFrame(maxQueuedMs: number): void {
-    const nowMs = performance.now();
+    const nowMs = getMonotonicTimeMs();
     // After the JavaScript thread was blocked, chunks arrive in a burst. Playing a frame for each
     // would leave the whole burst in the device's queue for the rest of the talk.
     if (!session || playbackEndsAtMs - nowMs > maxQueuedMs) return;
