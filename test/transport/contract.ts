@@ -69,7 +69,7 @@ async function acceptCall(fixture: ContractFixture) {
   await waitForBoth(fixture, 'accepted');
 }
 
-async function startTalking(fixture: ContractFixture) {
+export async function startTalking(fixture: ContractFixture) {
   const { caller, owner, waitUntil } = fixture;
   await acceptCall(fixture);
   for (const { transport } of [caller, owner]) {
