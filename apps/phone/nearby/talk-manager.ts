@@ -95,7 +95,7 @@ export function createTalkManager(options: TalkManagerOptions): TalkManager {
     trackTalk({ peer: sender, role: 'owner', call }, releaseLine);
   }
 
-  const removeListener = network.addListener(({ message, connection }) => {
+  const removeListener = network.addMessageListener(({ message, connection }) => {
     if (message.type === 'invite') handleInvitation(message, connection);
   });
 

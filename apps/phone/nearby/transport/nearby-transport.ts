@@ -41,7 +41,7 @@ export type NearbySide = { role: 'caller' } | { role: 'owner'; connection: Conne
 interface NearbyTransportOptions {
   side: NearbySide;
   invitation: InviteMessage;
-  network: Pick<RadioNetwork, 'connect' | 'addListener'>;
+  network: RadioNetwork;
   audio: NearbyAudio;
   /** Called once the leave is acknowledged or has timed out, and `network` is no longer needed. */
   onClosed: () => void;
@@ -92,13 +92,17 @@ export function createNearbyTransport(options: NearbyTransportOptions): CallTran
     channel.sendControl(control);
   }
 
-  function sendHeartbeat(): void {
+  function connectToPeer(): void {
     // Only the caller connects, so that the two sides never race each other.
-    if (side.role === 'caller') {
-      for (const connection of network.connect(invitation.recipientId)) {
-        channel.addConnection(connection);
-      }
+    if (side.role !== 'caller') return;
+    for (const connection of network.connect(invitation.recipientId)) {
+      if (channel.hasConnection(connection)) continue;
+      channel.addConnection(connection);
+      sendState();
     }
+  }
+
+  function sendHeartbeat(): void {
     if (peerState === 'authenticated') channel.sendHeartbeat(control);
     else sendState();
   }
@@ -190,19 +194,23 @@ export function createNearbyTransport(options: NearbyTransportOptions): CallTran
 
   return {
     join: () => {
-      const removeListener = network.addListener(handleMessage);
+      const removeMessageListener = network.addMessageListener(handleMessage);
+      const removeConnectionListener = network.addConnectionListener(connectToPeer);
       const heartbeatTimer = setInterval(() => {
         sendHeartbeat();
+        connectToPeer();
         checkTimeouts();
       }, HEARTBEAT_INTERVAL_MS);
       stopListening = () => {
-        removeListener();
+        removeMessageListener();
+        removeConnectionListener();
         clearInterval(heartbeatTimer);
       };
 
       if (side.role === 'owner') channel.addConnection(side.connection);
       if (control.leaveReason) return sendLeave();
-      sendHeartbeat();
+      sendState();
+      connectToPeer();
       emit({ type: 'joined' });
     },
     sendKeys: (publicKeys) => {

@@ -29,6 +29,7 @@ interface Path {
 }
 
 export interface PeerChannel {
+  hasConnection(connection: Connection): boolean;
   addConnection(connection: Connection): void;
   setKeys(keys: DirectionalKeys): void;
   sendHandshake(message: HandshakeMessage): void;
@@ -90,6 +91,7 @@ export function createPeerChannel(): PeerChannel {
   }
 
   return {
+    hasConnection: (connection) => paths.has(connection),
     addConnection: getOrAddPath,
     setKeys: (keys) => {
       cipher = createMessageCipher(keys);

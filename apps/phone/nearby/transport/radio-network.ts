@@ -15,7 +15,9 @@ export const MAX_PEERS_PER_RADIO = 32;
 export interface RadioNetwork extends Pick<RadioSession, 'setScanning' | 'stopAdvertising'> {
   /** Returns the open connections to `peerId`, and starts one on each other radio that sees it. */
   connect(peerId: string): Connection[];
-  addListener(listener: (received: ReceivedMessage) => void): Unsubscribe;
+  addMessageListener(listener: (received: ReceivedMessage) => void): Unsubscribe;
+  /** `listener` runs whenever a connection opens. */
+  addConnectionListener(listener: () => void): Unsubscribe;
   /** Idempotent. */
   stop(): void;
 }
@@ -44,6 +46,7 @@ function findNewestAddress({ peersByAddress }: RunningRadio, peerId: string): st
 export function startRadioNetwork(options: RadioNetworkOptions): RadioNetwork {
   const { localPeer, onPeersChange, onStatusChange } = options;
   const messages = createEmitter<ReceivedMessage>();
+  const connectionOpenings = createEmitter<void>();
   const radios = options.radios.map(startRadio);
 
   function startRadio(radio: Radio, radioIndex: number): RunningRadio {
@@ -86,7 +89,8 @@ export function startRadioNetwork(options: RadioNetworkOptions): RadioNetwork {
         if (radio.peersByAddress.delete(event.address)) publishPeers();
         return;
       case 'connected':
-        return radio.connections.add(event.address, event.maxPacketBytes);
+        radio.connections.add(event.address, event.maxPacketBytes);
+        return connectionOpenings.emit();
       case 'disconnected':
         return radio.connections.remove(event.address);
       case 'packet':
@@ -103,7 +107,8 @@ export function startRadioNetwork(options: RadioNetworkOptions): RadioNetwork {
         if (!connection) radio.session.connect(address);
         return connection ?? [];
       }),
-    addListener: messages.addListener,
+    addMessageListener: messages.addListener,
+    addConnectionListener: connectionOpenings.addListener,
     setScanning: (isScanning) => radios.forEach(({ session }) => session.setScanning(isScanning)),
     stopAdvertising: () => radios.forEach(({ session }) => session.stopAdvertising()),
     stop: () => {
