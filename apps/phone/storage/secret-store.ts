@@ -5,5 +5,4 @@ export interface SecretStore {
   /** Resolves null only when the secret does not exist. A read error rejects. */
   read(name: SecretName): Promise<string | null>;
   write(name: SecretName, value: string): Promise<void>;
-  delete(name: SecretName): Promise<void>;
 }
