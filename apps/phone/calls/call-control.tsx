@@ -29,10 +29,18 @@ export function CallControl({
   onPress,
 }: CallControlProps): ReactNode {
   const colors = APPEARANCES[appearance];
+  const isEnd = appearance === 'end';
   return (
     <Touchable label={label} isDisabled={isDisabled} onPress={onPress} style={styles.control}>
-      <View style={[styles.circle, { backgroundColor: colors.background }]}>
-        <Icon size={30} strokeWidth={1.9} color={colors.icon} />
+      <View
+        style={[styles.circle, isEnd && styles.faceDown, { backgroundColor: colors.background }]}
+      >
+        <Icon
+          size={30}
+          strokeWidth={isEnd ? 0 : 1.9}
+          color={colors.icon}
+          fill={isEnd ? colors.icon : 'none'}
+        />
       </View>
       <AppText variant="footnote" color="onSolid" isCentered>
         {label}
@@ -43,6 +51,8 @@ export function CallControl({
 
 const styles = StyleSheet.create({
   control: { flex: 1, alignItems: 'center', gap: SPACING.sm, maxWidth: 120 },
+  // Turns the handset icon into the hang-up symbol.
+  faceDown: { transform: [{ rotate: '135deg' }] },
   circle: {
     width: 72,
     height: 72,

@@ -6,7 +6,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Phone from 'lucide-react-native/icons/phone';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
@@ -99,7 +99,7 @@ export function CallView({ call, title, speaker, onReport }: CallViewProps): Rea
           )}
           <CallControl
             label="Hang up"
-            icon={PhoneOff}
+            icon={Phone}
             appearance="end"
             isDisabled={isEnded}
             onPress={() => call.hangUp()}

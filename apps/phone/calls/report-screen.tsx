@@ -51,7 +51,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
         message={`This deletes “${linkName}” and ends any call on it. The caller is not told why.`}
       />
       <View role="radiogroup" aria-label="Reason">
-        <Group footer="A report holds the reason, and never any audio. If you are in danger, call emergency services from your phone’s dialer.">
+        <Group footer="A report never includes audio. If you are in danger, call emergency services from your phone’s dialer.">
           {REPORT_REASONS.map((reason) => (
             <RadioRow
               key={reason}

@@ -3,9 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '../ui/app-text.tsx';
 import { SPACING } from '../ui/theme.ts';
-import { useFontScale } from '../ui/use-font-scale.ts';
-
-const ITEM_BASE_WIDTH = 48;
 
 interface SafetyCodeViewProps {
   safetyCode: string;
@@ -14,7 +11,6 @@ interface SafetyCodeViewProps {
 
 /** The five emoji, each with its name, so that two people can read them to each other. */
 export function SafetyCodeView({ safetyCode, nameColor }: SafetyCodeViewProps): ReactNode {
-  const flexBasis = ITEM_BASE_WIDTH * useFontScale();
   const namedEmoji = nameSafetyCode(safetyCode);
   return (
     <View
@@ -25,12 +21,13 @@ export function SafetyCodeView({ safetyCode, nameColor }: SafetyCodeViewProps): 
       style={styles.code}
     >
       {namedEmoji.map(({ emoji, name }, index) => (
-        <View key={index} style={[styles.item, { flexBasis }]}>
+        <View key={index} style={styles.item}>
           <Text allowFontScaling={false} style={styles.emoji}>
             {emoji}
           </Text>
           <AppText variant="caption" isCentered style={[styles.name, { color: nameColor }]}>
-            {name}
+            {/* One word a line makes the item as wide as its longest word, so that none is split. */}
+            {name.replaceAll(' ', '\n')}
           </AppText>
         </View>
       ))}
@@ -39,8 +36,13 @@ export function SafetyCodeView({ safetyCode, nameColor }: SafetyCodeViewProps): 
 }
 
 const styles = StyleSheet.create({
-  code: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: SPACING.md },
-  item: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
+  code: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    rowGap: SPACING.md,
+  },
+  item: { minWidth: '17%', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2 },
   emoji: { fontSize: 36, lineHeight: 46 },
   name: { fontSize: 11, lineHeight: 14, fontWeight: '500', letterSpacing: -0.2 },
 });

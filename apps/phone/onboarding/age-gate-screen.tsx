@@ -48,7 +48,7 @@ export function AgeGateScreen(): ReactNode {
     >
       <EmptyState
         icon={PhoneIncoming}
-        title="Get calls. Keep your number."
+        title="Calls without a phone number"
         titleVariant="largeTitle"
         message="No account and no sign-up."
       >

@@ -3,7 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Radio from 'lucide-react-native/icons/radio';
 import Siren from 'lucide-react-native/icons/siren';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { ScreenProps } from '../navigation/routes.ts';
 import { TestRingGroup } from '../test-ring/test-ring-group.tsx';
@@ -21,11 +21,14 @@ const DELETION_MESSAGE =
 const OFFLINE_DELETION_MESSAGE = `${DELETION_MESSAGE} Your links stop working once this phone is back online.`;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const { platform, device, deleteAllData } = useServices();
+  const { platform, device, testRing, deleteAllData } = useServices();
   const isOffline = useIsOffline();
   const nickname = useStore(device.store, (state) => state.nickname);
   const requestConfirmation = useConfirmation();
   const deleteAction = useAction(deleteAllData);
+
+  // The result of an old test ring would be misleading on the next visit.
+  useEffect(() => testRing.resetState, [testRing]);
 
   function requestDeletion(): void {
     requestConfirmation({

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { MAX_FONT_SCALE, TEXT_STYLES, type ColorName, type TextVariant } from './theme.ts';
+import {
+  MAX_FONT_SCALE,
+  MAX_LARGE_FONT_SCALE,
+  TEXT_STYLES,
+  type ColorName,
+  type TextVariant,
+} from './theme.ts';
 import { useColors } from './use-colors.ts';
 
 export interface AppTextProps extends TextProps {
@@ -21,9 +27,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useColors();
+  const isLarge = variant === 'display' || variant === 'largeTitle';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

@@ -1,4 +1,4 @@
-/** Compact options that wrap onto as many lines as the text size needs. */
+/** A grid of compact options, of which one is selected. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './app-text.tsx';
@@ -10,13 +10,12 @@ import { useFontScale } from './use-font-scale.ts';
 interface ChoiceGridProps {
   /** The accessible name of the whole set. */
   label: string;
-  role: 'radiogroup' | 'group';
   children: ReactNode;
 }
 
-export function ChoiceGrid({ label, role, children }: ChoiceGridProps): ReactNode {
+export function ChoiceGrid({ label, children }: ChoiceGridProps): ReactNode {
   return (
-    <View role={role} aria-label={label} style={styles.grid}>
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
       {children}
     </View>
   );
@@ -26,28 +25,17 @@ interface ChoiceProps {
   /** The accessible name, and the visible text unless `shortLabel` is given. */
   label: string;
   shortLabel?: string;
-  role: 'radio' | 'checkbox';
-  /** How many choices share a line at the default text size. */
-  columnCount: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function Choice({
-  label,
-  shortLabel = label,
-  role,
-  columnCount,
-  isSelected,
-  onPress,
-}: ChoiceProps): ReactNode {
+export function Choice({ label, shortLabel = label, isSelected, onPress }: ChoiceProps): ReactNode {
   const colors = useColors();
-  const fontScale = useFontScale();
-  const scaledColumnCount = Math.max(2, Math.floor(columnCount / fontScale));
+  const columnCount = useFontScale() > 1 ? 2 : 3;
   return (
-    <View style={[styles.cell, { width: `${100 / scaledColumnCount}%` }]}>
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <Touchable
-        role={role}
+        role="radio"
         aria-checked={isSelected}
         label={label}
         onPress={onPress}
@@ -62,7 +50,7 @@ export function Choice({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.md },
   cell: { padding: SPACING.xs },
   choice: {
     flexGrow: 1,

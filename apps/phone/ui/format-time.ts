@@ -24,21 +24,17 @@ export function formatTimer(durationMs: number): string {
 
 /** Returns a timer for up to 24 hours, and "29d 23h" for longer. */
 export function formatCountdown(remainingMs: number): string {
-  if (remainingMs <= DAY_SEC * 1000) return formatTimer(remainingMs);
-  const { days, hours } = splitDuration(remainingMs / 1000);
+  const remainingSec = Math.floor(remainingMs / 1000);
+  if (remainingSec <= DAY_SEC) return formatTimer(remainingMs);
+  const { days, hours } = splitDuration(remainingSec);
   return `${days}d ${hours}h`;
 }
 
-/** Returns a minute or more in its two largest units: "30 minutes", "24 hours" or "2 days 3 hours". */
+/** Returns the largest whole unit in words: "30 minutes", "24 hours" or "3 days". */
 export function formatDuration(totalSec: number): string {
-  if (totalSec === DAY_SEC) return '24 hours';
-
-  const { days, hours, minutes } = splitDuration(totalSec);
-  const parts: string[] = [];
-  if (days > 0) parts.push(formatCount(days, 'day'));
-  if (hours > 0) parts.push(formatCount(hours, 'hour'));
-  if (minutes > 0 && days === 0) parts.push(formatCount(minutes, 'minute'));
-  return parts.join(' ');
+  if (totalSec < HOUR_SEC) return formatCount(Math.floor(totalSec / MINUTE_SEC), 'minute');
+  if (totalSec <= DAY_SEC) return formatCount(Math.floor(totalSec / HOUR_SEC), 'hour');
+  return formatCount(Math.floor(totalSec / DAY_SEC), 'day');
 }
 
 /** Like `formatDuration`, for narrow controls: "30 min". */

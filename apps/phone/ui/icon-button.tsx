@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   background?: ColorName;
+  isDisabled?: boolean;
 }
 
 /** A round button that shows only an icon. */
@@ -21,12 +22,14 @@ export function IconButton({
   onPress,
   color = 'accent',
   background,
+  isDisabled,
 }: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable
       label={label}
       onPress={onPress}
+      isDisabled={isDisabled}
       style={[styles.button, background && { backgroundColor: colors[background] }]}
     >
       <Icon size={24} color={colors[color]} />

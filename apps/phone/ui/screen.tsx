@@ -21,7 +21,8 @@ export function Screen({ children, footer, scrollRef }: ScreenProps): ReactNode 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={headerHeight}
+      // The keyboard covers the home bar, so it may cover the padding for that bar too.
+      keyboardVerticalOffset={headerHeight - paddingBottom + SPACING.md}
       style={[
         styles.screen,
         { backgroundColor: colors.background, paddingTop: headerHeight > 0 ? 0 : insets.top },

@@ -2,8 +2,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { AppText } from './app-text.tsx';
-import { MAX_FONT_SCALE, RADIUS, SPACING, TEXT_STYLES } from './theme.ts';
+import { MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, TEXT_STYLES } from './theme.ts';
 import { useColors } from './use-colors.ts';
+import { useFontScale } from './use-font-scale.ts';
+
+const ROW_INPUT_WIDTH = 150;
 
 interface TextFieldProps extends TextInputProps {
   /** The accessible name. */
@@ -33,12 +36,16 @@ export function TextField({ label, style, ...inputProps }: TextFieldProps): Reac
 
 /** An input for a short value, with its label before it. */
 export function TextFieldRow(props: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const flexBasis = ROW_INPUT_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
-      <AppText aria-hidden style={styles.rowLabel}>
-        {props.label}
-      </AppText>
-      <TextField clearButtonMode="never" style={styles.rowInput} {...props} />
+      <AppText aria-hidden>{props.label}</AppText>
+      <TextField
+        clearButtonMode="never"
+        style={[styles.rowInput, { flexBasis, backgroundColor: colors.fill }]}
+        {...props}
+      />
     </View>
   );
 }
@@ -51,7 +58,22 @@ const styles = StyleSheet.create({
     fontSize: TEXT_STYLES.body.fontSize,
   },
   multiline: { minHeight: 88, paddingVertical: SPACING.lg, textAlignVertical: 'top' },
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
-  rowLabel: { maxWidth: '50%' },
-  rowInput: { flex: 1, minWidth: 0, textAlign: 'right' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xl,
+    rowGap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  rowInput: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+    textAlign: 'right',
+  },
 });

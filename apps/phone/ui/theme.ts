@@ -73,6 +73,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48
 export const RADIUS = { control: 12, group: 20, sheet: 32, capsule: 999 };
 export const MIN_TARGET_SIZE = 44;
 export const MAX_FONT_SCALE = 2;
+/** The two largest styles grow less, as the system's own titles do, so that a word fits a line. */
+export const MAX_LARGE_FONT_SCALE = 1.3;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 export const FLOATING_SHADOW = '0 6px 20px #00000033';

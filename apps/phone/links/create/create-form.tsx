@@ -18,15 +18,15 @@ import { PresetPicker } from './preset-picker.tsx';
 
 type FieldName = keyof LinkFormErrors;
 
-/** In the order in which the form shows them. */
-const VALIDATED_FIELDS: FieldName[] = ['name', 'lifetime', 'quietHours'];
+/** A field ends with its error. This much of the field fits above a keyboard on a small phone. */
+const ERROR_SCROLL_MARGIN = 160;
 
 export function CreateForm(): ReactNode {
   const { links } = useServices();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const scrollRef = useRef<ScrollView>(null);
-  const fieldOffsets = useRef(new Map<FieldName, number>());
+  const bottomEdges = useRef(new Map<FieldName, number>());
 
   // Edits are kept apart from the preset's defaults, so that another preset keeps what was typed.
   const [defaults, setDefaults] = useState(() => links.getFormDefaults('delivery'));
@@ -47,13 +47,17 @@ export function CreateForm(): ReactNode {
     setEdits({ ...(name && { name }), ...(privateNote && { privateNote }) });
   }
 
-  function trackOffset(field: FieldName): (event: LayoutChangeEvent) => void {
-    return (event) => fieldOffsets.current.set(field, event.nativeEvent.layout.y);
+  function trackBottomEdge(field: FieldName): (event: LayoutChangeEvent) => void {
+    return ({ nativeEvent: { layout } }) =>
+      bottomEdges.current.set(field, layout.y + layout.height);
   }
 
   function scrollToFirstError(): void {
-    const field = VALIDATED_FIELDS.find((name) => name in errors);
-    if (field) scrollRef.current?.scrollTo({ y: fieldOffsets.current.get(field) });
+    const invalidFields = Object.keys(errors) as FieldName[];
+    const firstEdge = Math.min(
+      ...invalidFields.map((field) => bottomEdges.current.get(field) ?? 0),
+    );
+    scrollRef.current?.scrollTo({ y: Math.max(0, firstEdge - ERROR_SCROLL_MARGIN) });
   }
 
   const createAction = useAction(async () => {
@@ -82,7 +86,7 @@ export function CreateForm(): ReactNode {
     >
       <OfflineBanner />
       <PresetPicker value={values.preset} onChange={selectPreset} />
-      <View onLayout={trackOffset('name')}>
+      <View onLayout={trackBottomEdge('name')}>
         <Group title="Name" footer="Callers see this name." error={errors.name}>
           <TextField
             label="Name"
@@ -93,7 +97,7 @@ export function CreateForm(): ReactNode {
           />
         </Group>
       </View>
-      <View onLayout={trackOffset('lifetime')}>
+      <View onLayout={trackBottomEdge('lifetime')}>
         <LifetimeField
           value={values.lifetime}
           onChange={(lifetime) => applyEdit({ lifetime })}
@@ -101,7 +105,7 @@ export function CreateForm(): ReactNode {
           error={errors.lifetime}
         />
       </View>
-      <View onLayout={trackOffset('quietHours')}>
+      <View onLayout={trackBottomEdge('quietHours')}>
         <QuietHoursField
           value={values.quietHours}
           onChange={(quietHours) => applyEdit({ quietHours })}

@@ -17,9 +17,6 @@ import { useLinkDeletion, useLinkStatus } from '../link-hooks.ts';
 import type { LinkProps } from '../link-screen.tsx';
 import { StatusChip } from '../status-chip.tsx';
 
-/** "23:59:59" in the display style must fit a screen that is 320 points wide. */
-const MAX_COUNTDOWN_FONT_SCALE = 1.3;
-
 /** The top of Link detail: name, status, countdown and the three most used actions. */
 export function LinkSummary({ link }: LinkProps): ReactNode {
   const { links } = useServices();
@@ -37,13 +34,7 @@ export function LinkSummary({ link }: LinkProps): ReactNode {
         <AppText role="heading" variant="title" isCentered style={styles.name}>
           {link.name}
         </AppText>
-        {!isExpired && (
-          <Countdown
-            expiresAt={link.expiresAt}
-            variant="display"
-            maxFontSizeMultiplier={MAX_COUNTDOWN_FONT_SCALE}
-          />
-        )}
+        {!isExpired && <Countdown expiresAt={link.expiresAt} variant="display" />}
         <AppText variant="callout" color="secondaryText" isCentered>
           {isExpired ? 'Stopped working' : 'Expires'} {formatDateTime(link.expiresAt)}
         </AppText>

@@ -1,13 +1,11 @@
 import { LIFETIME_OPTIONS_SEC } from '@call-link/core/links/lifetime.ts';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Choice, ChoiceGrid } from '../../ui/choice.tsx';
 import { formatDuration, formatShortDuration } from '../../ui/format-time.ts';
 import { Group } from '../../ui/group.tsx';
 import { TextFieldRow } from '../../ui/text-field.tsx';
 import { LIFETIME_UNITS, type LifetimeInput, type LifetimeUnit } from '../link-form.ts';
 
-const COLUMN_COUNT = 3;
 const INITIAL_CUSTOM_LIFETIME: LifetimeInput = {
   kind: 'custom',
   amountText: '45',
@@ -30,49 +28,43 @@ interface LifetimeFieldProps {
 export function LifetimeField({ value, onChange, hint, error }: LifetimeFieldProps): ReactNode {
   return (
     <Group title="Expires in" footer={hint} error={error}>
-      <ChoiceGrid role="radiogroup" label="Expires in">
+      <ChoiceGrid label="Expires in">
         {LIFETIME_OPTIONS_SEC.map((lifetimeSec) => (
           <Choice
             key={lifetimeSec}
-            role="radio"
             label={formatDuration(lifetimeSec)}
             shortLabel={formatShortDuration(lifetimeSec)}
-            columnCount={COLUMN_COUNT}
             isSelected={value.kind === 'option' && value.lifetimeSec === lifetimeSec}
             onPress={() => onChange({ kind: 'option', lifetimeSec })}
           />
         ))}
         <Choice
-          role="radio"
           label="Other"
-          columnCount={COLUMN_COUNT}
           isSelected={value.kind === 'custom'}
           onPress={() => onChange(value.kind === 'custom' ? value : INITIAL_CUSTOM_LIFETIME)}
         />
       </ChoiceGrid>
       {value.kind === 'custom' && (
-        <View>
-          <TextFieldRow
-            label="Duration"
-            value={value.amountText}
-            onChangeText={(amountText) => onChange({ ...value, amountText })}
-            inputMode="decimal"
-            autoFocus
-            selectTextOnFocus
-          />
-          <ChoiceGrid role="radiogroup" label="Unit">
-            {LIFETIME_UNITS.map((unit) => (
-              <Choice
-                key={unit}
-                role="radio"
-                label={UNIT_LABELS[unit]}
-                columnCount={COLUMN_COUNT}
-                isSelected={value.unit === unit}
-                onPress={() => onChange({ ...value, unit })}
-              />
-            ))}
-          </ChoiceGrid>
-        </View>
+        <ChoiceGrid label="Unit">
+          {LIFETIME_UNITS.map((unit) => (
+            <Choice
+              key={unit}
+              label={UNIT_LABELS[unit]}
+              isSelected={value.unit === unit}
+              onPress={() => onChange({ ...value, unit })}
+            />
+          ))}
+        </ChoiceGrid>
+      )}
+      {value.kind === 'custom' && (
+        <TextFieldRow
+          label="Duration"
+          value={value.amountText}
+          onChangeText={(amountText) => onChange({ ...value, amountText })}
+          inputMode="decimal"
+          autoFocus
+          selectTextOnFocus
+        />
       )}
     </Group>
   );

@@ -1,11 +1,10 @@
 import type { QuietHours } from '@call-link/core/links/quiet-hours.ts';
 import type { ReactNode } from 'react';
-import { Choice, ChoiceGrid } from '../../ui/choice.tsx';
 import { Group } from '../../ui/group.tsx';
 import { ActionRow, Row, SwitchRow } from '../../ui/row.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { TextFieldRow } from '../../ui/text-field.tsx';
-import { WEEKDAYS } from '../format-quiet-hours.ts';
+import { DayPicker } from './day-picker.tsx';
 
 const HINT = 'Your phone stays silent, and callers see “Not available right now”.';
 const OVERNIGHT_HINT = `${HINT} Quiet hours start on the chosen days and end the next day.`;
@@ -23,11 +22,6 @@ export function QuietHoursField({ value, onChange, error }: QuietHoursFieldProps
   const isOvernight = value.enabled && value.end < value.start;
   // A field with an error stays visible after the switch is turned off, so that it can be corrected.
   const isExpanded = value.enabled || error !== undefined;
-
-  function toggleDay(day: number): void {
-    const otherDays = value.days.filter((selectedDay) => selectedDay !== day);
-    onChange({ ...value, days: value.days.includes(day) ? otherDays : [...otherDays, day] });
-  }
 
   return (
     <Group footer={isOvernight ? OVERNIGHT_HINT : HINT} error={error}>
@@ -53,19 +47,11 @@ export function QuietHoursField({ value, onChange, error }: QuietHoursFieldProps
             disabled={false}
           />
         </Row>,
-        <ChoiceGrid key="days" role="group" label="Days">
-          {WEEKDAYS.map(({ day, name, shortName }) => (
-            <Choice
-              key={day}
-              role="checkbox"
-              label={name}
-              shortLabel={shortName}
-              columnCount={4}
-              isSelected={value.days.includes(day)}
-              onPress={() => toggleDay(day)}
-            />
-          ))}
-        </ChoiceGrid>,
+        <DayPicker
+          key="days"
+          days={value.days}
+          onChange={(days) => onChange({ ...value, days })}
+        />,
         <TextFieldRow
           key="timezone"
           label="Time zone"

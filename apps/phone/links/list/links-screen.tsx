@@ -16,18 +16,13 @@ import { GroupCell } from '../../ui/group.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { useIsOffline } from '../../ui/offline-banner.tsx';
 import { useServices } from '../../ui/services-context.ts';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/touchable.tsx';
+import { SPACING } from '../../ui/theme.ts';
 import { useAction } from '../../ui/use-action.ts';
-import { useColors } from '../../ui/use-colors.ts';
 import { LinkRow } from './link-row.tsx';
 import { LinksHeader } from './links-header.tsx';
 
-const NEW_LINK_BUTTON_SIZE = 58;
-
 export function LinksScreen({ navigation }: ScreenProps<'Links'>): ReactNode {
   const { links, syncNow } = useServices();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const refreshAction = useAction(syncNow);
@@ -36,7 +31,6 @@ export function LinksScreen({ navigation }: ScreenProps<'Links'>): ReactNode {
     () => linkIds.flatMap((linkId) => linksById.get(linkId) ?? []),
     [linkIds, linksById],
   );
-  const bottomMargin = Math.max(insets.bottom, SPACING.lg);
   const openCreate = (): void => navigation.navigate('Create');
 
   return (
@@ -57,6 +51,14 @@ export function LinksScreen({ navigation }: ScreenProps<'Links'>): ReactNode {
           background="surface"
           onPress={() => navigation.navigate('Settings')}
         />
+        <IconButton
+          label="New link"
+          icon={Plus}
+          color="onSolid"
+          background="accentSolid"
+          isDisabled={isOffline}
+          onPress={openCreate}
+        />
       </View>
       <FlatList
         data={sortedLinks}
@@ -73,17 +75,9 @@ export function LinksScreen({ navigation }: ScreenProps<'Links'>): ReactNode {
         ListEmptyComponent={<NoLinks isOffline={isOffline} onCreate={openCreate} />}
         contentContainerStyle={[
           styles.list,
-          { paddingBottom: bottomMargin + NEW_LINK_BUTTON_SIZE + SPACING.lg },
+          { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
         ]}
       />
-      <Touchable
-        label="New link"
-        isDisabled={isOffline}
-        onPress={openCreate}
-        style={[styles.newLink, { bottom: bottomMargin, backgroundColor: colors.accentSolid }]}
-      >
-        <Plus size={28} color={colors.onSolid} />
-      </Touchable>
     </View>
   );
 }
@@ -121,19 +115,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
   },
   title: { flex: 1 },
   list: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   createButton: { minWidth: 140 },
-  newLink: {
-    position: 'absolute',
-    right: SPACING.lg,
-    width: NEW_LINK_BUTTON_SIZE,
-    height: NEW_LINK_BUTTON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.capsule,
-    boxShadow: FLOATING_SHADOW,
-  },
 });
