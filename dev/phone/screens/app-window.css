@@ -18,6 +18,11 @@
   scrollbar-width: none;
 }
 
+/* On a phone only the caret shows the focus. */
+.app-window :is(input:not([role='switch']), textarea) {
+  outline: none;
+}
+
 .app-window div:has(> input[role='switch']) {
   width: 51px !important;
   height: 31px !important;

@@ -5,5 +5,4 @@ import { getStorageKey } from '../config.ts';
 export const secrets: SecretStore = {
   read: (name) => Promise.resolve(localStorage.getItem(getStorageKey(name))),
   write: (name, value) => Promise.resolve(localStorage.setItem(getStorageKey(name), value)),
-  delete: (name) => Promise.resolve(localStorage.removeItem(getStorageKey(name))),
 };
