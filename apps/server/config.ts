@@ -15,7 +15,9 @@ export interface Limits {
   maxBodyBytes: number;
   /** Must not exceed `MAX_SOCKET_MESSAGE_BYTES`, which is what fits one NOTIFY payload. */
   maxSignalBytes: number;
+  /** Every message and protocol ping that a client sends counts as a signal. */
   signalsPerSocket: Rate;
+  signalBytesPerSocket: Rate;
   /** Counted per process. */
   maxSocketsPerAddress: number;
   /** Counted per process. */
@@ -39,6 +41,7 @@ export const DEFAULT_LIMITS: Limits = {
   maxBodyBytes: 32 * 1024,
   maxSignalBytes: MAX_SOCKET_MESSAGE_BYTES,
   signalsPerSocket: { count: 250, windowSec: 5 },
+  signalBytesPerSocket: { count: 256 * 1024, windowSec: 10 },
   maxSocketsPerAddress: 500,
   requestsPerAddress: { count: 6_000, windowSec: MINUTE_SEC },
   pageLoadsPerAddress: { count: 600, windowSec: MINUTE_SEC },
@@ -63,5 +66,7 @@ export interface ServerConfig {
   trustedProxies: string[];
   /** The caller page's build output. Null serves the API alone. */
   pageDirectory: string | null;
+  /** PEM. With it the server speaks HTTPS itself. */
+  certificate?: { cert: string; key: string };
   limits: Limits;
 }

@@ -79,7 +79,7 @@ export async function createServer({ relay, ...parts }: ServerParts): Promise<Li
     ...parts,
     metrics: createMetrics({ relay }),
     bus: createBus({ databaseUrl: database.url, logger }),
-    relayRegistry: createRelayRegistry({ database, clock, relay, logger }),
+    relayRegistry: createRelayRegistry({ databaseUrl: database.url, clock, relay, logger }),
     backgroundTasks: createBackgroundTasks({ logger }),
   };
   const { bus, relayRegistry, backgroundTasks } = context;
@@ -113,7 +113,7 @@ export async function createServer({ relay, ...parts }: ServerParts): Promise<Li
     backgroundTasks.start('deregister-relay', () => relayRegistry.deregister());
     await Promise.all([signalling.close(), drainRequests(app)]);
     await backgroundTasks.waitUntilIdle();
-    await bus.close();
+    await Promise.all([bus.close(), relayRegistry.close()]);
   }
 
   return {

@@ -41,6 +41,7 @@ export async function storeCallEnd(
     .set({
       state: 'ended',
       version: sql`version + 1`,
+      caller_key: null,
       relay: null,
       ended_at: nowMs,
       end_reason: reason,

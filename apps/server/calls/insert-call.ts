@@ -12,6 +12,7 @@ export interface CallAttempt {
   callId: string;
   target: CallTarget;
   callerFingerprint: string;
+  callerKey: string;
   startedAt: number;
   ringDeadline: number;
 }
@@ -59,7 +60,7 @@ export function insertRingingCall(
   attempt: CallAttempt,
   relay: RelayEndpoint,
 ): Promise<boolean> {
-  return insertCall(queries, attempt, { state: 'ringing', relay });
+  return insertCall(queries, attempt, { state: 'ringing', caller_key: attempt.callerKey, relay });
 }
 
 /** Stores the record of an attempt that does not ring. Returns false if the link has changed. */

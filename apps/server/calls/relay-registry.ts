@@ -4,7 +4,7 @@
  */
 import type { Logger } from 'pino';
 import type { Clock } from '../clock.ts';
-import type { Queries } from '../database/database.ts';
+import { createDatabase } from '../database/database.ts';
 import type { RelayRow } from '../database/tables.ts';
 import type { Relay, RelayEndpoint } from '../relay/relay.ts';
 
@@ -21,6 +21,7 @@ export interface RelayRegistry {
   isReady(): boolean;
   /** Removes the relay that stops with this process, so that its calls move at once. */
   deregister(): Promise<void>;
+  close(): Promise<void>;
 }
 
 interface ObservedRelay {
@@ -30,16 +31,18 @@ interface ObservedRelay {
 }
 
 export function createRelayRegistry({
-  database,
+  databaseUrl,
   clock,
   relay,
   logger,
 }: {
-  database: Queries;
+  databaseUrl: string;
   clock: Clock;
   relay: Relay;
   logger: Logger;
 }): RelayRegistry {
+  // Heartbeats have their own connection, so that a busy pool does not make a relay look dead.
+  const database = createDatabase(databaseUrl, { maxConnections: 1 });
   let relaysById = new Map<string, ObservedRelay>();
   let latestRefresh: 'none' | 'succeeded' | 'failed' = 'none';
 
@@ -67,6 +70,7 @@ export function createRelayRegistry({
   }
 
   function getChangeTime(row: RelayRow, readAtMs: number): number {
+    if (relay.listHealthyEndpoints().some(({ id }) => id === row.id)) return readAtMs;
     // A restarted process has no history, and must not wait to notice its predecessor's relay.
     if (latestRefresh === 'none') return readAtMs - Math.max(0, clock.now() - row.advertised_at);
     // No process could advertise during an outage.
@@ -97,6 +101,13 @@ export function createRelayRegistry({
     return healthyRelays;
   }
 
+  async function deregisterOwnRelay(): Promise<void> {
+    // Only the built-in relay is gated. The coturn hosts outlive this process.
+    for (const { id, isGated } of relay.listHealthyEndpoints()) {
+      if (isGated) await database.deleteFrom('relays').where('id', '=', id).execute();
+    }
+  }
+
   return {
     refresh: async () => {
       try {
@@ -124,11 +135,7 @@ export function createRelayRegistry({
       return row !== undefined;
     },
     isReady: () => latestRefresh === 'succeeded' && relaysById.size > 0,
-    deregister: async () => {
-      // Only the built-in relay is gated. The coturn hosts outlive this process.
-      for (const { id, isGated } of relay.listHealthyEndpoints()) {
-        if (isGated) await database.deleteFrom('relays').where('id', '=', id).execute();
-      }
-    },
+    deregister: deregisterOwnRelay,
+    close: () => database.destroy(),
   };
 }

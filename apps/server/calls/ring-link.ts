@@ -114,7 +114,14 @@ export async function ringLink(
     const admission = decideAdmission(context, target);
     const startedAt = clock.now();
     const ringDeadline = startedAt + RING_TIMEOUT_MS;
-    const attempt = { callId: randomUUID(), target, callerFingerprint, startedAt, ringDeadline };
+    const attempt = {
+      callId: randomUUID(),
+      target,
+      callerFingerprint,
+      callerKey: request.callerKey,
+      startedAt,
+      ringDeadline,
+    };
     const response =
       admission === 'ring'
         ? await startRing(context, attempt, request)

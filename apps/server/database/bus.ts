@@ -138,7 +138,8 @@ export function createBus<Event>({
       await activeFlush;
       const closingClient = client;
       client = null;
-      await closingClient?.end();
+      // Not awaited: on a dead path the connection's end is never confirmed.
+      void closingClient?.end();
     },
   };
 }

@@ -46,7 +46,11 @@ interface LinksTable {
   notice_due_at: number | null;
 }
 
-/** One call attempt: the CallSession while it is live, then its record and follow-up. */
+/**
+ * One call attempt: the CallSession while it is live, then its record and follow-up. `id` is also
+ * the room's id. A rejected session is `ended` with the `end_reason` 'declined', and one that timed
+ * out has 'no-answer' or 'not-reachable'.
+ */
 interface CallsTable {
   id: string;
   link_id: string;
@@ -57,6 +61,8 @@ interface CallsTable {
   state: RoomStatus['state'];
   /** Incremented by each change of `state` or `relay`. */
   version: Generated<number>;
+  /** The caller's ephemeral public key. Null once the call has ended. */
+  caller_key: string | null;
   /** Null once the call has ended. */
   relay: RelayEndpoint | null;
   has_owner_joined: Generated<boolean>;

@@ -46,7 +46,7 @@ function parseJson(text: string): unknown {
 function parseBody<Name extends RouteName>(name: Name, text: string): RouteRequest<Name> {
   const result = REQUEST_SCHEMAS[name].validate(parseJson(text), STRICT_VALIDATION);
   if (result.error) throw new ApiError('invalid-request', { message: result.error.message });
-  return result.value as RouteRequest<Name>;
+  return result.value;
 }
 
 export function registerApiRoutes(

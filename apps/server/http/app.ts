@@ -38,6 +38,7 @@ export function createApp({ config, clock, logger, metrics }: ServerContext): Fa
   const app = Fastify({
     // Fastify's own log lines hold URLs and addresses, and a page's URL holds its slug.
     logger: false,
+    https: config.certificate ?? null,
     bodyLimit: config.limits.maxBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: REQUEST_TIMEOUT_MS,

@@ -2,8 +2,8 @@ import type { Clock } from '../clock.ts';
 import type { Rate } from '../config.ts';
 
 export interface LocalRateLimiter {
-  /** Counts one event for `key`. Returns null when it is admitted. */
-  consume(key: string): { retryAfterSec: number } | null;
+  /** Adds `amount`, by default 1, to the count of `key`. Returns null when that is admitted. */
+  consume(key: string, amount?: number): { retryAfterSec: number } | null;
 }
 
 /**
@@ -22,17 +22,17 @@ export function createLocalRateLimiter({
   let windowStartedAt = -Infinity;
 
   return {
-    consume: (key) => {
+    consume: (key, amount = 1) => {
       const nowMs = clock.now();
       if (nowMs >= windowStartedAt + windowMs || nowMs < windowStartedAt) {
         windowStartedAt = nowMs;
         countsByKey.clear();
       }
-      const count = countsByKey.get(key) ?? 0;
-      if (count >= rate.count) {
+      const count = (countsByKey.get(key) ?? 0) + amount;
+      if (count > rate.count) {
         return { retryAfterSec: Math.ceil((windowStartedAt + windowMs - nowMs) / 1000) };
       }
-      countsByKey.set(key, count + 1);
+      countsByKey.set(key, count);
       return null;
     },
   };

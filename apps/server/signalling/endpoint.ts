@@ -42,6 +42,7 @@ export function attachSignallingEndpoint(
     maxPayload: limits.maxSignalBytes,
   });
   const frameLimiter = createLocalRateLimiter({ rate: limits.signalsPerSocket, clock });
+  const byteLimiter = createLocalRateLimiter({ rate: limits.signalBytesPerSocket, clock });
   const socketCountsByAddress = new Map<string, number>();
   const connections = new Set<Connection>();
 
@@ -52,14 +53,15 @@ export function attachSignallingEndpoint(
     connections.add(connection);
     metrics.openSockets.inc();
 
-    function countFrame(): void {
-      if (frameLimiter.consume(socketId)) connection.close('rate-limited');
+    function countFrame(data: Buffer): void {
+      const refusal = frameLimiter.consume(socketId) ?? byteLimiter.consume(socketId, data.length);
+      if (refusal) connection.close('rate-limited');
     }
 
     socket.on('ping', countFrame);
     socket.on('pong', countFrame);
     socket.on('message', (data: Buffer, isBinary) => {
-      countFrame();
+      countFrame(data);
       if (connection.isClosedByServer()) return;
       const message = isBinary ? null : parseClientMessage(data.toString());
       if (message) session.receive(message);

@@ -48,6 +48,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at bigint not null,
       state text not null check (state in ('ringing', 'connected', 'ended')),
       version integer not null default 0,
+      caller_key text,
       relay jsonb,
       has_owner_joined boolean not null default false,
       deadline bigint not null,
