@@ -1,14 +1,17 @@
 /** The starting points that the server's tests share. */
 import type { CreateLinkRequest } from '@call-link/core/protocol/api.ts';
 import type { SignalMessage } from '@call-link/core/protocol/signalling.ts';
-import { afterAll } from 'vitest';
+import type { PushResult } from '@call-link/server/push/push-sender.ts';
+import { afterAll, onTestFinished } from 'vitest';
 import { createTestCaller } from '../support/test-caller.ts';
 import { registerTestDevice } from '../support/test-device.ts';
 import {
+  startSecondServer,
   startTestServer,
   type TestServer,
   type TestServerOptions,
 } from '../support/test-server.ts';
+import type { TestSocket } from '../support/test-socket.ts';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -19,6 +22,16 @@ export async function startFileServer(options?: TestServerOptions) {
   const server = await startTestServer(options);
   afterAll(() => server.close());
   return server;
+}
+
+/** Starts another instance on the database of `server`, for the length of the current test. */
+export async function addInstance(server: TestServer, options?: TestServerOptions) {
+  const instance = await startSecondServer(server, options);
+  onTestFinished(async () => {
+    await instance.close();
+    await server.runJobs();
+  });
+  return instance;
 }
 
 export async function setUpLink(server: TestServer, fields?: Partial<CreateLinkRequest>) {
@@ -43,6 +56,12 @@ export async function setUpConnectedCall(server: TestServer, callerServer = serv
   await call.callerSocket.waitForState('connected');
   await call.ownerSocket.waitForState('connected');
   return call;
+}
+
+/** Drops `sockets` with no `leave`, and lets the server store when it last heard from them. */
+export async function disconnectSockets(server: TestServer, sockets: TestSocket[]) {
+  await Promise.all(sockets.map((socket) => socket.disconnect()));
+  await server.runJobs();
 }
 
 export async function advanceAndRunJobs(server: TestServer, durationMs: number) {
@@ -79,4 +98,13 @@ export async function dumpDatabase({ database }: TestServer) {
 
 export function createSignal(sequence: number, body = `signal ${sequence}`): SignalMessage {
   return { type: 'signal', signal: { sequence, body, mac: null }, receivedCount: 0 };
+}
+
+/** Keeps every push to `token` waiting until the returned function answers it. */
+export function holdPushes(server: TestServer, token: string) {
+  let answerPushes!: (result: PushResult) => void;
+  const answer = new Promise<PushResult>((resolve) => (answerPushes = resolve));
+  server.push.setResponder(token, () => answer);
+  onTestFinished(() => answerPushes({ status: 'sent' }));
+  return answerPushes;
 }

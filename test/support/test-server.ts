@@ -10,6 +10,7 @@ import { createRecordingPushSender, type RecordingPushSender } from './recording
 import { createRecordingRelay } from './recording-relay.ts';
 import { createTestClock, type TestClock } from './test-clock.ts';
 
+export const TEST_POOL_SIZE = 4;
 export const TEST_RELAY_SECRET = 'relay-secret-for-tests';
 
 export interface TestServerOptions {
@@ -38,14 +39,16 @@ export interface TestServer extends LinkServer {
   logLines: string[];
 }
 
-export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+async function startOnDatabase(
+  databaseUrl: string,
+  options: TestServerOptions,
+): Promise<TestServer> {
   const {
     clock = createTestClock(),
     push = createRecordingPushSender(),
     relay = createRecordingRelay(),
   } = options;
-  const ownDatabase = options.databaseUrl ? null : await createTestDatabase();
-  const database = createDatabase(options.databaseUrl ?? ownDatabase!.url, { maxConnections: 4 });
+  const database = createDatabase(databaseUrl, { maxConnections: TEST_POOL_SIZE });
   await migrateToLatest(database);
 
   const config: ServerConfig = {
@@ -65,13 +68,20 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   // A free port is known only now.
   config.publicUrl = options.config?.publicUrl ?? url;
 
-  async function close() {
-    await server.close();
-    await database.destroy();
-    await ownDatabase?.drop();
-  }
-
+  const close = () => server.close().then(() => database.destroy());
   return { ...server, url, config, clock, push, database, logLines, close };
+}
+
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  if (options.databaseUrl) return startOnDatabase(options.databaseUrl, options);
+  const { url, drop } = await createTestDatabase();
+  try {
+    const server = await startOnDatabase(url, options);
+    return { ...server, close: () => server.close().finally(drop) };
+  } catch (error) {
+    await drop();
+    throw error;
+  }
 }
 
 /** Starts another instance of the same service: one database, clock, push service and public URL. */

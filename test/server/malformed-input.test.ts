@@ -1,0 +1,205 @@
+import { randomUUID } from 'node:crypto';
+import { errorResponseSchema, REQUEST_SCHEMAS } from '@call-link/core/protocol/api-schemas.ts';
+import { API_PREFIX } from '@call-link/core/protocol/api.ts';
+import fc from 'fast-check';
+import { afterEach, expect, test } from 'vitest';
+import { registerTestDevice } from '../support/test-device.ts';
+import { openTestSocket } from '../support/test-socket.ts';
+import { createSignal, setUpConnectedCall, setUpLink, startFileServer } from './scenarios.ts';
+
+const server = await startFileServer({
+  limits: { requestsPerAddress: { count: Infinity, windowSec: 60 } },
+});
+
+const hostileValue = fc.oneof(
+  fc.jsonValue({ maxDepth: 2 }),
+  fc.string({ unit: 'binary' }),
+  fc.constantFrom(
+    undefined,
+    '',
+    '\0',
+    'a\0b',
+    '\ud800',
+    "'; --",
+    '.',
+    '__proto__',
+    -1,
+    0.5,
+    2 ** 31,
+    1e300,
+    'x'.repeat(600),
+    randomUUID(),
+  ),
+);
+
+/** `validValue` with one field at any depth replaced, removed or added. */
+function mutateValue(validValue: unknown): fc.Arbitrary<unknown> {
+  if (Array.isArray(validValue))
+    return fc.oneof(hostileValue, fc.tuple(mutateValue(validValue[0])));
+  if (typeof validValue !== 'object' || validValue === null) return hostileValue;
+  const entries = [...Object.entries(validValue), ['__proto__', null], ['extra', null]];
+  return fc.oneof(
+    hostileValue,
+    ...entries.map(([key, field]) =>
+      mutateValue(field).map((value) => ({ ...validValue, [key]: value })),
+    ),
+  );
+}
+
+function mutateText(validValue: unknown) {
+  const validText = JSON.stringify(validValue);
+  return fc.oneof(
+    { weight: 8, arbitrary: mutateValue(validValue).map((value) => JSON.stringify(value) ?? '') },
+    fc.nat(validText.length - 1).map((length) => validText.slice(0, length)),
+    fc.oneof(fc.string({ unit: 'binary' }), fc.constant('['.repeat(3_000) + ']'.repeat(3_000))),
+  );
+}
+
+async function expectOrderlyResponse(request: object) {
+  const response = await server.app.inject({ method: 'POST', ...request });
+  expect(response.statusCode).toBeLessThan(500);
+  if (response.statusCode >= 400)
+    expect(errorResponseSchema.validate(response.json()).error).toBeUndefined();
+  return response;
+}
+
+async function createValidBodies() {
+  const { device, link, caller } = await setUpLink(server);
+  const { callId, followUpToken: token } = await caller.missCall(link.slug);
+  const { pushToken, voipToken } = device;
+  const bodies = {
+    'device/register': {
+      platform: 'ios',
+      pushToken,
+      voipToken,
+      apnsEnvironment: 'sandbox',
+      ageConfirmed: true,
+    },
+    'device/delete': {},
+    'device/sync': { acknowledged: [{ callId, revision: 0 }] },
+    'test-ring/schedule': {},
+    'test-ring/get': { testRingId: randomUUID() },
+    'links/create': device.prepareLink().createRequest,
+    'links/update': {
+      linkId: link.id,
+      paused: false,
+      lifetimeSec: 900,
+      quietHours: link.quietHours,
+    },
+    'links/delete': {
+      linkId: link.id,
+      slugHash: link.slugHash,
+      report: { reason: 'spam', callerFingerprint: 'a' },
+    },
+    'calls/join': { callId },
+    'replies/get': { callId },
+    'replies/send': { callId, reply: 'on-my-way' },
+    'calls/ring': { slug: link.slug, ...caller.keys },
+    'follow-up/send-note': { token, note: 'at-door' },
+    'follow-up/poll': { token },
+    'follow-up/leave': { token },
+  };
+  return { device, bodies };
+}
+
+afterEach(() => {
+  expect(server.logLines.filter((line) => JSON.parse(line).level >= 50)).toEqual([]);
+});
+
+test.each(Object.keys(REQUEST_SCHEMAS))(
+  'malformed input in the signed body of %s causes no server error',
+  async (route) => {
+    const { device, bodies } = await createValidBodies();
+    await fc.assert(
+      fc.asyncProperty(mutateText(bodies[route]), async (payload) => {
+        const headers = {
+          'content-type': 'application/json',
+          authorization: device.sign(route, payload),
+        };
+        await expectOrderlyResponse({ url: API_PREFIX + route, headers, payload });
+      }),
+    );
+  },
+);
+
+test('malformed input as the name of a new link is stored or refused', async () => {
+  const name = fc
+    .array(fc.oneof(fc.nat(0x20), fc.nat(0xffff), fc.integer({ min: 0xd800, max: 0xdfff })))
+    .map((units) => String.fromCharCode(...units));
+  const device = await registerTestDevice(server);
+  await fc.assert(
+    fc.asyncProperty(name, async (name) => {
+      const result = await device.createLink({ name }).catch((refusal) => refusal);
+      expect(result.status ?? 200).toBeLessThan(500);
+    }),
+  );
+});
+
+test('malformed input in the Authorization header is refused', async () => {
+  const toBase64 = (length: number) =>
+    fc
+      .uint8Array({ minLength: length, maxLength: length })
+      .map((bytes) => Buffer.from(bytes).toString('base64'));
+  const wellFormed = fc
+    .tuple(toBase64(32), fc.nat(), toBase64(16), toBase64(64))
+    .map((fields) => `Device ${fields.join('.')}`);
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(fc.string(), wellFormed), async (authorization) => {
+      const headers = { 'content-type': 'application/json', authorization };
+      const response = await expectOrderlyResponse({
+        url: `${API_PREFIX}device/delete`,
+        headers,
+        payload: '{}',
+      });
+      expect(response.statusCode).toBe(401);
+    }),
+  );
+});
+
+test('malformed input in the method, path, content type and bytes causes no server error', async () => {
+  const request = fc.record({
+    method: fc.constantFrom('POST', 'GET', 'PUT', 'DELETE', 'OPTIONS'),
+    url: fc
+      .oneof(fc.constantFrom('calls/ring', '%', '%00', '%E2'), fc.webSegment())
+      .map((path) => API_PREFIX + path),
+    headers: fc.record({
+      'content-type': fc.oneof(fc.constant('application/json'), fc.string()),
+      'x-forwarded-for': fc.oneof(fc.string(), fc.ipV6(), fc.ipV4Extended()),
+    }),
+    payload: fc.uint8Array().map((bytes) => Buffer.from(bytes)),
+  });
+  await fc.assert(
+    fc.asyncProperty(request, async (options) => void (await expectOrderlyResponse(options))),
+  );
+});
+
+test('a ring in a content type that another site could send without a preflight is refused', async () => {
+  const { device, link, caller } = await setUpLink(server);
+  const payload = JSON.stringify({ slug: link.slug, ...caller.keys });
+  const response = await expectOrderlyResponse({
+    url: `${API_PREFIX}calls/ring`,
+    headers: { 'content-type': 'text/plain' },
+    payload,
+  });
+  expect(response.json()).toMatchObject({ error: 'invalid-request' });
+  expect(device.listRings()).toEqual([]);
+});
+
+test('malformed input on the socket is answered or closes it, and calls still connect', async () => {
+  const { ticket } = await setUpConnectedCall(server);
+  const join = { type: 'join', roomId: ticket.roomId, token: ticket.token } as const;
+  const frame = fc.oneof(
+    fc.uint8Array(),
+    ...[join, createSignal(1), { type: 'leave', reason: 'failed' }].map(mutateText),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.boolean(), frame, fc.boolean(), async (joinsFirst, data, binary) => {
+      const socket = await openTestSocket(server.url);
+      if (joinsFirst) socket.send(join);
+      socket.webSocket.send(data, { binary: binary && typeof data !== 'string' });
+      await Promise.any([socket.flush(), socket.closed]);
+      await socket.disconnect();
+    }),
+  );
+  await expect(setUpConnectedCall(server)).resolves.toBeDefined();
+});
