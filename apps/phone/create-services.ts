@@ -51,7 +51,7 @@ function createOwnerTransport(platform: Platform): CallTransport {
 
 export function createServices(input: ServicesInput): Services {
   const { platform, storedState, systemCallBuffer, reportError } = input;
-  const { clock, database, deviceStore, linkStore } = storedState;
+  const { clock, deviceStore, linkStore } = storedState;
 
   const base = { ...platform, ...storedState, reportError };
   const client = createSignedClient(base);

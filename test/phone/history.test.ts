@@ -274,6 +274,16 @@ describe('replies', () => {
     await expect.poll(() => getWindow(phone, callId)?.isPageOpen).toBe(false);
   });
 
+  test('a note on a watched call arrives although notifications are denied', async () => {
+    const { phone, link, caller, callId, token } = await createMissedCall();
+    phone.permissions.notifications = 'denied';
+    await phone.services.permissions.readStatus('notifications');
+    await caller.request('follow-up/poll', { token });
+    await caller.request('follow-up/send-note', { token, note: 'at-door' });
+    onTestFinished(phone.services.replies.watchWindow(callId));
+    await expect.poll(() => readHistory(phone, link)).toMatchObject([{ note: 'at-door' }]);
+  });
+
   test('two watchers share one poll, which outlasts the first of them', async () => {
     const { phone, callId } = await createMissedCall();
     const stopFirstWatcher = phone.services.replies.watchWindow(callId);

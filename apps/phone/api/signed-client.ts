@@ -48,8 +48,10 @@ function toApiError(response: HttpResponse): ApiError {
 
 export function createSignedClient({ http, serverUrl, clock }: SignedClientParts): SignedClient {
   const { host } = new URL(serverUrl);
+  // Most syncs repeat the previous response, and validating 200 links takes several frames.
+  const lastResponsesByRoute = new Map<string, { body: string; value: unknown }>();
 
-  async function postSigned(path: string, body: string, keyPair: KeyPair): Promise<unknown> {
+  async function postSigned(path: string, body: string, keyPair: KeyPair): Promise<string> {
     const content = { host, method: 'POST', path, body };
     const headers = {
       authorization: signRequest(content, keyPair, clock.getServerTime()),
@@ -65,21 +67,32 @@ export function createSignedClient({ http, serverUrl, clock }: SignedClientParts
       clock.applySample({ serverTimeMs, sentAt, receivedAt: Date.now() });
     }
     if (response.status !== 200) throw toApiError(response);
-    return parseJson(response.body);
+    return response.body;
+  }
+
+  function parseResponse<Route extends keyof DeviceRoutes>(
+    route: Route,
+    body: string,
+  ): RouteResponse<Route> {
+    const lastResponse = lastResponsesByRoute.get(route);
+    if (lastResponse?.body === body) return lastResponse.value as RouteResponse<Route>;
+
+    const value = parseServerData<RouteResponse<Route>>(RESPONSE_SCHEMAS[route], parseJson(body));
+    if (!value) throw new ApiError('invalid-response');
+    lastResponsesByRoute.set(route, { body, value });
+    return value;
   }
 
   return {
     sendRequest: async (route, request, signingKeyPair) => {
-      const sendAttempt = (): Promise<unknown> =>
+      const sendAttempt = (): Promise<string> =>
         postSigned(API_PREFIX + route, JSON.stringify(request), signingKeyPair);
-      const json = await sendAttempt().catch((error: unknown) => {
+      const body = await sendAttempt().catch((error: unknown) => {
         // The refusal has corrected the clock, so the second signature carries the right time.
         if (hasErrorId(error, 'clock-skew')) return sendAttempt();
         throw error;
       });
-      const response = parseServerData(RESPONSE_SCHEMAS[route], json);
-      if (!response) throw new ApiError('invalid-response');
-      return response;
+      return parseResponse(route, body);
     },
   };
 }

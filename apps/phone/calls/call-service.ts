@@ -29,7 +29,7 @@ export interface CurrentCall {
 export interface CallsState {
   currentCall: CurrentCall | null;
   isSpeakerOn: boolean;
-  /** Why the last accepted call failed. It stays until a screen has shown it. */
+  /** Why the last accepted call failed. It stays until a screen clears it, or the next ring. */
   failure: CallFailure | null;
 }
 
@@ -76,7 +76,8 @@ export function createCallService(parts: CallServiceParts): CallService {
       isAccepted: state.status !== 'ringing',
       safetyCode: state.safetyCode,
     };
-    if (!shallow(currentCall, store.getState().currentCall)) store.setState({ currentCall });
+    if (shallow(currentCall, store.getState().currentCall)) return;
+    store.setState({ currentCall, failure: null });
   }
 
   function startRing(pushedRing: CallRingPush, systemCall: SystemCallHandle): RingHandler | null {

@@ -5,6 +5,7 @@
 import { KEY_BYTES } from '@call-link/core/crypto/derivation.ts';
 import type { KeyPair } from '@call-link/core/crypto/link-identity.ts';
 import { deriveSigningKeyPair } from '@call-link/core/crypto/signed-request.ts';
+import { ed25519 } from '@noble/curves/ed25519.js';
 import { randomBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import { createStore } from 'zustand/vanilla';
@@ -15,6 +16,11 @@ import type { SecretStore } from '../storage/secret-store.ts';
 import { insertOutboxEntry } from '../sync/outbox-repository.ts';
 import { deleteDeviceData, readDevice, writeDevice, type Device } from './device-repository.ts';
 import { generateNickname } from './nickname.ts';
+
+// The first signature builds a table of base point multiples, and a ring on a killed app waits for
+// it. The default window suits a process that signs thousands of times, and the app signs a few.
+const SIGNING_TABLE_WINDOW_BITS = 4;
+ed25519.Point.BASE.precompute(SIGNING_TABLE_WINDOW_BITS);
 
 export interface DeviceState extends Device {
   /** False locks link creation. */

@@ -10,6 +10,7 @@ import type { AppLifecycle } from '../device/app-lifecycle.ts';
 import type { CallRecord } from '../history/call-record.ts';
 import type { HistoryParts } from '../history/history-pager.ts';
 import { listRecordsEndedAfter, readRecord } from '../history/record-repository.ts';
+import type { PermissionService } from '../onboarding/permission-service.ts';
 import type { ReadonlyStore } from '../state/readonly-store.ts';
 import { coalesceRuns } from '../state/serial-queue.ts';
 import { getReplyDeadline, selectRepliableCalls } from './recent-calls.ts';
@@ -34,6 +35,8 @@ interface ReplyServiceParts extends HistoryParts {
   api: DeviceApi;
   clock: ServerClock;
   lifecycle: AppLifecycle;
+  permissions: PermissionService;
+  syncNow: () => Promise<void>;
 }
 
 interface Poller {
@@ -46,7 +49,7 @@ function isSameJson(first: unknown, second: unknown): boolean {
 }
 
 export function createReplyService(parts: ReplyServiceParts): ReplyService {
-  const { api, clock, database, lifecycle, recordStore, reportError } = parts;
+  const { api, clock, database, lifecycle, permissions, recordStore, reportError, syncNow } = parts;
   const store = createStore<RepliesState>(() => ({ recentCalls: [], windowsByCallId: new Map() }));
   const pollersByCallId = new Map<string, Poller>();
   let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
@@ -82,7 +85,11 @@ export function createReplyService(parts: ReplyServiceParts): ReplyService {
     try {
       const record = await readRecord(database, callId);
       if (!record || getReplyDeadline(record) <= clock.getServerTime()) return undefined;
-      return await api.sendRequest('replies/get', { callId });
+      const replyWindow = await api.sendRequest('replies/get', { callId });
+      // A note is announced by a notice, which the system drops unless notifications are allowed.
+      const receivesNotices = permissions.store.getState().notifications === 'granted';
+      if (replyWindow.isPageOpen && !record.note && !receivesNotices) void syncNow();
+      return replyWindow;
     } catch (error) {
       if (!hasErrorId(error, 'call-not-found', 'follow-up-closed')) {
         reportError('reply-window-read-failed', error);

@@ -33,18 +33,18 @@ export function createLockScreen(isAppInForeground: () => boolean) {
       noticesByCollapseId.set(notice.collapseId, notice);
       if (isAppInForeground()) notificationEvents.emit({ action: 'received', data: notice.data });
     },
-    createPlatformParts: (process: AppProcess, launchEvent?: NotificationEvent) => ({
+    createPlatformParts: (appProcess: AppProcess, launchEvent?: NotificationEvent) => ({
       notifications: {
         addListener: (listener: (event: NotificationEvent) => void) => {
           if (launchEvent) listener(launchEvent);
-          return process.wrapEmitter(notificationEvents)(listener);
+          return appProcess.wrapEmitter(notificationEvents)(listener);
         },
-        ...process.wrapMethods('notifications', {
+        ...appProcess.wrapMethods('notifications', {
           dismissForLink,
           dismissAll: () => noticesByCollapseId.clear(),
         }),
       },
-      liveActivities: process.wrapMethods('liveActivities', {
+      liveActivities: appProcess.wrapMethods('liveActivities', {
         listIds: () => [...activitiesById.keys()],
         start: startActivity,
         update: (id: string, content: LiveActivityContent) => void activitiesById.set(id, content),

@@ -35,19 +35,19 @@ export function createPhoneNetwork() {
       isOnline = value;
       changes.emit(value);
     },
-    createPlatformParts: (process: AppProcess) => ({
-      network: { isOnline: async () => isOnline, addListener: process.wrapEmitter(changes) },
+    createPlatformParts: (appProcess: AppProcess) => ({
+      network: { isOnline: async () => isOnline, addListener: appProcess.wrapEmitter(changes) },
       http: {
         post: (request: HttpRequest) =>
-          process.runOperation(
+          appProcess.runOperation(
             { name: `http ${request.url.split(API_PREFIX)[1]}`, parameters: [request] },
             () => postRequest(request),
           ),
       },
       openSocket: (url: string, handlers: SocketHandlers) => {
-        if (!isOnline || !process.isAlive()) return { send: () => {}, close: () => {} };
+        if (!isOnline || !appProcess.isAlive()) return { send: () => {}, close: () => {} };
         const socket = openWebSocket(url, handlers);
-        process.addCleanup(() => socket.close());
+        appProcess.addCleanup(() => socket.close());
         return socket;
       },
     }),

@@ -36,11 +36,11 @@ export function createPhoneStorage() {
     );
   }
 
-  function openFile(process: AppProcess, key: string) {
+  function openFile(appProcess: AppProcess, key: string) {
     encryptionKey ??= key;
     if (key !== encryptionKey) throw new Error('file is not a database');
     resetConnection();
-    return process.wrapMethods('sqlite', { execute: runSql });
+    return appProcess.wrapMethods('sqlite', { execute: runSql });
   }
 
   return {
@@ -50,12 +50,12 @@ export function createPhoneStorage() {
     runScript: (script: string) => void database.exec(script),
     /** Returns the file, including its free pages. */
     readFileBytes: () => Buffer.from(database.export()),
-    createPlatformParts: (process: AppProcess) => ({
-      sqliteFile: process.wrapMethods('sqliteFile', {
-        open: (key: string) => openFile(process, key),
+    createPlatformParts: (appProcess: AppProcess) => ({
+      sqliteFile: appProcess.wrapMethods('sqliteFile', {
+        open: (key: string) => openFile(appProcess, key),
         delete: deleteFile,
       }),
-      secrets: process.wrapMethods('secrets', {
+      secrets: appProcess.wrapMethods('secrets', {
         read: (name: string) => secrets.get(name) ?? null,
         write: (name: string, value: string) => void secrets.set(name, value),
       }),

@@ -67,9 +67,9 @@ export function createSystemCallUi() {
     pressMute: () => setMuted(getLastCall(), !getLastCall().isMuted),
     pressSpeaker: () => setSpeakerOn(!isSpeakerOn),
     expireRing: () => removeCall(getLastCall(), 'unanswered'),
-    createSystemCalls: (process: AppProcess) => ({
-      addListener: process.wrapEmitter(events),
-      ...process.wrapMethods('systemCalls', {
+    createSystemCalls: (appProcess: AppProcess) => ({
+      addListener: appProcess.wrapEmitter(events),
+      ...appProcess.wrapMethods('systemCalls', {
         getActiveCall: () => structuredClone(calls.find((call) => !call.endReason) ?? null),
         reportConnected: (id: string) => void (findCall(id).isConnected = true),
         endCall: (id: string, reason: SystemCallEndReason) => removeCall(findCall(id), reason),

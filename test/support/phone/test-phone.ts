@@ -43,7 +43,7 @@ export function createTestPhone(
   const tokenChanges = createEmitter<void>();
   const interceptorsByName = new Map<string, Interceptor | null>();
   const webRtc = createInstantWebRtc();
-  let process: AppProcess | null = null;
+  let runningProcess: AppProcess | null = null;
   let isForeground = true;
 
   const phone = {
@@ -84,12 +84,13 @@ export function createTestPhone(
       Object.assign(phone.tokens, tokens);
       tokenChanges.emit();
     },
-    killApp: () => process?.kill(),
+    /** The app's timers outlive it, so a script that uses a phone ends with `process.exit`. */
+    killApp: () => runningProcess?.kill(),
     /** Kills a running app first. `launchEvent` is the tap on a notice that starts it. */
     startApp: (launchEvent?: NotificationEvent) => {
       phone.killApp();
-      process = createAppProcess(interceptOperation);
-      return startServices(createPlatform(process, launchEvent));
+      runningProcess = createAppProcess(interceptOperation);
+      return startServices(createPlatform(runningProcess, launchEvent));
     },
     /** Starts the app, and waits until its services are ready. */
     launchApp: async (launchEvent?: NotificationEvent) => {
@@ -148,7 +149,7 @@ export function createTestPhone(
     );
     if (!isRecipient || !phone.network.isOnline()) return;
     if (push.kind === 'ring') phone.callUi.showRing(push.ring);
-    else phone.lockScreen.showNotice(push.notice);
+    else if (phone.permissions.notifications !== 'denied') phone.lockScreen.showNotice(push.notice);
   });
 
   return phone;
