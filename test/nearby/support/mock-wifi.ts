@@ -99,7 +99,7 @@ export function createMockWifi(os: OperatingSystem) {
         const other = getEndpoint(self.inviters, id);
         self.inviters.delete(other);
         if (self.connected.has(other)) {
-          // Multipeer drops a pair of peers that have each accepted the other's invitation.
+          // Assumes the worst outcome when each peer accepts the other's invitation.
           disconnectPair(self, other);
           return self.emit('onDisconnected', other.id);
         }

@@ -1,9 +1,8 @@
 /** A microphone and a speaker that share one clock, on whatever timers are installed. */
 import { SAMPLE_RATE_HZ, type NearbyAudio } from '@call-link/phone/nearby/platform.ts';
 
-/** What expo-two-way-audio delivers at a time. */
-export const ANDROID_CHUNK_SAMPLE_COUNT = 512;
-export const IOS_CHUNK_SAMPLE_COUNT = 2048;
+/** What expo-two-way-audio delivers at a time on Android. */
+const CHUNK_SAMPLE_COUNT = 512;
 
 export const TONE_AMPLITUDE = 8_000;
 
@@ -28,17 +27,11 @@ interface SimulatedAudioOptions {
   getSample: (sampleIndex: number, capturedAtMs: number) => number;
   /** `audibleAtMs` is when the first of `samples` leaves the speaker. */
   onPlay: (samples: Int16Array, audibleAtMs: number) => void;
-  chunkSampleCount?: number;
   /** The speed of the audio clock, relative to true time. */
   clockRate?: number;
 }
 
-export function createSimulatedAudio({
-  getSample,
-  onPlay,
-  chunkSampleCount = ANDROID_CHUNK_SAMPLE_COUNT,
-  clockRate = 1,
-}: SimulatedAudioOptions) {
+export function createSimulatedAudio({ getSample, onPlay, clockRate = 1 }: SimulatedAudioOptions) {
   const sampleDurationMs = 1000 / (SAMPLE_RATE_HZ * clockRate);
 
   const open: NearbyAudio['open'] = async (onCapture) => {
@@ -48,7 +41,7 @@ export function createSimulatedAudio({
     let timer: NodeJS.Timeout;
 
     function captureChunk() {
-      const chunk = new Int16Array(chunkSampleCount);
+      const chunk = new Int16Array(CHUNK_SAMPLE_COUNT);
       for (let index = 0; index < chunk.length; index += 1, sampleCount += 1) {
         chunk[index] = getSample(sampleCount, openedAtMs + sampleCount * sampleDurationMs);
       }
@@ -57,7 +50,7 @@ export function createSimulatedAudio({
     }
 
     function scheduleChunk() {
-      const dueAtMs = openedAtMs + (sampleCount + chunkSampleCount) * sampleDurationMs;
+      const dueAtMs = openedAtMs + (sampleCount + CHUNK_SAMPLE_COUNT) * sampleDurationMs;
       timer = setTimeout(captureChunk, Math.ceil(dueAtMs - performance.now()));
     }
 
