@@ -63,7 +63,7 @@ export function DiscoveryView(): ReactNode {
   return (
     <Screen>
       {localPeer && (
-        <Group footer="Other phones can find you only while this screen is open.">
+        <Group footer="You can be found only while this screen is open.">
           <NavigationRow
             label="You appear as"
             value={localPeer.nickname}

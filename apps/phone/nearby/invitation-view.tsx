@@ -60,7 +60,7 @@ function IncomingInvitation({ talk: { peer, call } }: { talk: Talk }): ReactNode
         icon={PhoneIncoming}
         tone="positive"
         title={`${peer.nickname} wants to talk`}
-        message="Your microphone stays off unless you accept."
+        message="Your microphone is off until you accept."
       />
     </Screen>
   );

@@ -34,7 +34,7 @@ export function getTalkNotice({ peer, role, call }: Talk): TalkNotice | null {
       return { title: 'Busy', message: `${nickname} is in another call. Try again in a moment.` };
     case 'hung-up':
     case 'time-limit':
-      return { title: 'Talk ended', message: `You talked with ${nickname}.` };
+      return { title: 'Talk ended', message: `Your talk with ${nickname} is over.` };
     case 'not-reachable':
     case 'connection-lost':
       return { title: 'Out of range', message: `Move closer to ${nickname} and try again.` };

@@ -60,7 +60,7 @@ export function createConnectionPool(options: ConnectionPoolOptions): Connection
     session.disconnect(address);
   }
 
-  function evictOldestIdleConnection(): void {
+  function evictSurplusIdleConnections(): void {
     const idleEntries = [...entries].filter(([, entry]) => entry.retainCount === 0);
     for (const [address] of idleEntries.slice(0, -MAX_IDLE_CONNECTIONS)) disconnect(address);
   }
@@ -101,7 +101,7 @@ export function createConnectionPool(options: ConnectionPoolOptions): Connection
       if (maxPacketBytes < MIN_PACKET_BYTES) return disconnect(address);
       remove(address);
       entries.set(address, createEntry(address, maxPacketBytes));
-      evictOldestIdleConnection();
+      evictSurplusIdleConnections();
     },
     remove,
     receivePacket: (address, packet) => {

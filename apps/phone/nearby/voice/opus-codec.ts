@@ -19,6 +19,7 @@ export interface OpusCodec {
   close(): void;
 }
 
+/** opusscript's buffers overlap once a process has three codecs open. The app opens only one. */
 export function createOpusCodec(): OpusCodec {
   // opusscript reads the global `Buffer`, which Hermes lacks.
   Object.assign(globalThis, { Buffer });
