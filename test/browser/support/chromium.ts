@@ -2,6 +2,25 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
+const DISABLED_FEATURES = [
+  // Each browser context would render two address bar popups, which costs more than most tests.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the features that contact outside hosts...
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // ...and those that disturb automation.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 function findChromium() {
   const path =
     process.env.CHROMIUM_PATH ||
@@ -22,6 +41,7 @@ export function getChromiumLaunchOptions() {
       '--disable-background-networking',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.*, EXCLUDE ::1',
       '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
     ],
   };
 }
