@@ -78,6 +78,7 @@
 /* Three to a row leaves room for the longest names without breaking a word. */
 .safety-code li {
   width: 33.3%;
+  min-width: 6em;
   padding: 0 2px;
   font-size: 0.8125rem;
   line-height: 1.2;

@@ -12,15 +12,22 @@ import { sendRequest } from './api.ts';
 import { addNetworkChangeListener } from './network-change.ts';
 import type { CallOutcome, LiveCall } from './page-state.ts';
 
+/** How long after a call's end the next ring may wait for the server to confirm that end. */
+const LINE_RELEASE_TIMEOUT_MS = 4_000;
+
 export interface LinkCallOptions {
   slug: string;
   keyExchange: CallerKeyExchange;
   microphoneTrack: MediaStreamTrack;
+  /** The ring waits for it. On a slow network it would otherwise find its own last call busy. */
+  previousLineRelease: Promise<void>;
   onChange: (call: LiveCall) => void;
   onEnd: (outcome: CallOutcome) => void;
 }
 
 export interface LinkCall {
+  /** Resolves once this call no longer holds the owner's line. */
+  lineRelease: Promise<void>;
   hangUp(): void;
   toggleMute(): void;
   /** Must run inside a user gesture. */
@@ -32,8 +39,12 @@ export function startLinkCall(options: LinkCallOptions): LinkCall {
   let followUpToken: string | null = null;
   let retryAfterSec = 0;
   let resumeBlockedPlayback: (() => void) | null = null;
+  let resolveLineRelease: () => void;
+  const lineRelease = new Promise<void>((resolve) => {
+    resolveLineRelease = resolve;
+  });
 
-  async function requestAdmission(): Promise<Admission> {
+  async function sendRing(): Promise<Admission> {
     const result = await sendRequest('calls/ring', { slug, ...keyExchange.keyCommitment });
     switch (result.error) {
       case null:
@@ -49,14 +60,33 @@ export function startLinkCall(options: LinkCallOptions): LinkCall {
     }
   }
 
-  function reportState(state: CallState): void {
-    const { status, safetyCode, connectedAt, isMuted, hasTalked } = state;
-    if (status !== 'ended') {
-      const isPlaybackBlocked = resumeBlockedPlayback !== null;
-      options.onChange({ status, safetyCode, connectedAt, isMuted, isPlaybackBlocked });
-      return;
-    }
-    const reason = state.endReason ?? 'failed';
+  async function requestAdmission(): Promise<Admission> {
+    await options.previousLineRelease;
+    const { endReason } = call.getState();
+    const admission: Admission = endReason
+      ? { result: 'ended', reason: endReason }
+      : await sendRing();
+    if (admission.result !== 'admitted') resolveLineRelease();
+    return admission;
+  }
+
+  function receiveMessage(text: string): ServerMessage {
+    // The server that sends these messages also supplied this code, so a schema would add no trust.
+    const message = JSON.parse(text) as ServerMessage;
+    if (message.type === 'status' && message.status.state === 'ended') resolveLineRelease();
+    return message;
+  }
+
+  function reportLiveCall(): void {
+    const { status, safetyCode, connectedAt, isMuted } = call.getState();
+    if (status === 'ended') return;
+    const isPlaybackBlocked = resumeBlockedPlayback !== null;
+    options.onChange({ status, safetyCode, connectedAt, isMuted, isPlaybackBlocked });
+  }
+
+  function reportOutcome({ endReason, connectedAt, hasTalked }: CallState): void {
+    setTimeout(resolveLineRelease, LINE_RELEASE_TIMEOUT_MS);
+    const reason = endReason ?? 'failed';
     options.onEnd({
       reason,
       durationMs: hasTalked && connectedAt !== null ? Date.now() - connectedAt : null,
@@ -67,8 +97,7 @@ export function startLinkCall(options: LinkCallOptions): LinkCall {
 
   function setBlockedPlayback(resume: (() => void) | null): void {
     resumeBlockedPlayback = resume;
-    const state = call.getState();
-    if (state.status !== 'ended') reportState(state);
+    reportLiveCall();
   }
 
   const transport = createWebRtcTransport({
@@ -80,17 +109,18 @@ export function startLinkCall(options: LinkCallOptions): LinkCall {
       onPlaybackBlocked: setBlockedPlayback,
     }),
     openSocket: createSocketOpener(WebSocket),
-    // The server that sends these messages also supplied this code, so a schema would add no trust.
-    parseMessage: (text) => JSON.parse(text) as ServerMessage,
+    parseMessage: receiveMessage,
     addNetworkChangeListener,
   });
   const call = startCall({ keyExchange, transport, requestAdmission });
-  call.addListener(reportState);
-  reportState(call.getState());
+  call.addListener((state) => (state.status === 'ended' ? reportOutcome(state) : reportLiveCall()));
+  // The first report opens the audio output, which is slow, so the ring request goes ahead of it.
+  queueMicrotask(reportLiveCall);
   // Fires when the device is unplugged or the permission is withdrawn, and not on `stop`.
   microphoneTrack.addEventListener('ended', () => call.abort('failed'));
 
   return {
+    lineRelease,
     hangUp: () => call.hangUp(),
     toggleMute: () => call.setMuted(!call.getState().isMuted),
     resumePlayback: () => {

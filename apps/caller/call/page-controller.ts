@@ -32,6 +32,7 @@ export function createPageController(
   let microphone: MicrophoneRequest | null = null;
   let promptTimer: number | undefined;
   let linkCall: LinkCall | null = null;
+  let previousLineRelease = Promise.resolve();
   let followUp: FollowUp | null = null;
 
   function releaseMicrophone(): void {
@@ -71,9 +72,11 @@ export function createPageController(
       slug,
       keyExchange,
       microphoneTrack,
+      previousLineRelease,
       onChange: (call) => onChange({ view: 'call', call }),
       onEnd: handleCallEnd,
     });
+    previousLineRelease = linkCall.lineRelease;
   }
 
   function handleCallEnd(outcome: CallOutcome): void {

@@ -171,6 +171,12 @@ button:active,
   word-break: break-all;
 }
 
+/* By default these two languages wrap in the middle of a word. */
+:lang(ja) {
+  line-break: strict;
+  word-break: auto-phrase;
+}
+
 :lang(ko) {
   word-break: keep-all;
 }

@@ -80,9 +80,8 @@ export async function registerPageRoutes(
     let link: PageLink | null;
     try {
       link = slug === null ? null : await options.findLink(slug);
-    } catch (error) {
+    } catch {
       // "No longer active" would make the caller give up on a link that still works.
-      request.log.warn({ err: error }, 'findLink failed during a page load');
       return sendDocument(reply.code(503), 'service-down');
     }
     return link ? sendDocument(reply, 'link', link) : sendDocument(reply.code(404), 'inactive');
