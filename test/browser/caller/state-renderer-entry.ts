@@ -1,0 +1,16 @@
+/** The part of `state-renderer.ts` that runs in the page. */
+import { createPageView } from '@call-link/caller/call/views/page-view.ts';
+import { getElement } from '@call-link/caller/shell/elements.ts';
+import { createScreen } from '@call-link/caller/shell/screen.ts';
+
+const { preset, phrases, languagePackUrl } = JSON.parse(getElement('config').textContent);
+const pageView = import(languagePackUrl).then((languagePack) =>
+  createPageView({
+    screen: createScreen(),
+    preset,
+    phrases: { ...phrases, ...languagePack.default },
+    actions: {},
+  }),
+);
+
+window.renderPageState = async (state) => (await pageView).render(state);
