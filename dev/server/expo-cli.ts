@@ -30,8 +30,9 @@ export function spawnExpo(args: string[]): ChildProcess {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_DEPENDENCY_VALIDATION: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Headless mode would skip this check and print a warning.
+      EXPO_NO_WEB_SETUP: '0',
     },
   });
 }

@@ -28,19 +28,18 @@ function renderSystemScreen(
 export function DevPhone(): ReactNode {
   const app = useStore(appProcess);
   const systemScreen = renderSystemScreen(useStore(callStore).call, useStore(switches));
-  const isAppCovered = systemScreen !== null;
 
   return (
     <>
       <main className="display">
         {app.status === 'running' && (
-          <AppWindow isCovered={isAppCovered}>
+          <AppWindow isCovered={systemScreen !== null}>
             <app.App />
           </AppWindow>
         )}
         {systemScreen ?? <ShareSheet />}
         <NoticeBanner />
-        <StatusBar isOnWallpaper={isAppCovered} />
+        <StatusBar />
       </main>
       <ControlPanel />
     </>

@@ -32,13 +32,12 @@ body {
   inset: 0;
   display: grid;
   align-content: space-between;
-  color: #fff;
   pointer-events: none;
 }
 
-/* Dark over the app's light screens, and light over its dark ones. */
-.system-bars[data-on-wallpaper='false'] {
-  mix-blend-mode: difference;
+/* React Native's StatusBar does nothing on the web, so the app's one dark screen is named here. */
+.display:has(.system-screen, [data-testid='call-status']:not([aria-hidden='true'] *)) .system-bars {
+  color: #fff;
 }
 
 .status-bar {
