@@ -52,7 +52,7 @@ const timezoneSchema = Joi.string()
   .custom((timezone: string, helpers) =>
     isValidTimezone(timezone) ? timezone : helpers.error('any.invalid'),
   )
-  .messages({ 'any.invalid': 'Choose a known time zone, such as Europe/Berlin.' });
+  .messages({ '*': 'Choose a known time zone, such as Europe/Berlin.' });
 
 export const quietHoursSchema = Joi.object<QuietHours, true>({
   enabled: Joi.boolean(),
