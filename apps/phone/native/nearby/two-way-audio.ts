@@ -15,7 +15,7 @@ async function startRecording(): Promise<void> {
 
 async function openAudio(onCapture: (samples: Int16Array) => void): Promise<AudioSession> {
   await startRecording();
-  const subscriptions = [
+  const subscriptions: { remove(): void }[] = [
     // The copy aligns the bytes for 16-bit access.
     TwoWayAudio.addExpoTwoWayAudioEventListener('onMicrophoneData', ({ data }) =>
       onCapture(new Int16Array(data.slice().buffer)),

@@ -75,7 +75,7 @@ test('a burst of late capture chunks queues at most 100 ms for playback', async 
   expect(playedFrames.length * FRAME_DURATION_MS).toBe(100);
 });
 
-test('malformed input from the other phone still plays as whole frames', async () => {
+test('an invalid Opus frame still plays as one frame', async () => {
   const { stream, link, playedFrames, captureFrames } = await startLoopback();
   link.isUp = false;
   const anyToc = fc.oneof(fc.constant(0xb8), fc.nat(0xff));
