@@ -1,8 +1,10 @@
 import { getDefaultQuietHours } from '@call-link/core/links/presets.ts';
 import { RING_TIMEOUT_MS } from '@call-link/core/protocol/timeouts.ts';
+import { createDatabase } from '@call-link/server/database/database.ts';
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { createTestCaller } from '../support/test-caller.ts';
+import { TEST_POOL_SIZE } from '../support/test-server.ts';
 import {
   advanceToUtcHour,
   MINUTE_MS,
@@ -28,11 +30,27 @@ function attemptCalls(count: number, slug: string, caller?: ReturnType<typeof cr
   return Promise.all(Array.from({ length: count }, () => attemptCall(slug, caller)));
 }
 
-async function countLockWaits() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.database);
-  return rows.length;
+/**
+ * Locks a link's row, so that attempts read the link but wait before they store their call. The
+ * returned function commits `changes` once `waitingCount` attempts are waiting.
+ */
+async function lockLink(linkId: string, changes: { paused: boolean; version?: number }) {
+  const database = createDatabase(server.database.url, { queryTimeoutMs: 0 });
+  const transaction = await database.startTransaction().execute();
+  onTestFinished(async () => {
+    if (!transaction.isCommitted) await transaction.rollback().execute();
+    await database.destroy();
+  });
+  await transaction.updateTable('links').set(changes).where('id', '=', linkId).execute();
+
+  const lockWaits = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return async (waitingCount: number) => {
+    await expect
+      .poll(async () => (await lockWaits.execute(database)).rows)
+      .toHaveLength(waitingCount);
+    await transaction.commit().execute();
+  };
 }
 
 describe('an active link', () => {
@@ -54,8 +72,10 @@ describe('an active link', () => {
 
   test('rings for exactly one of 20 callers at once', async () => {
     const { device, link } = await setUpLink(server);
-    const results = await attemptCalls(20, link.slug);
-    expect(results.sort()).toEqual(['admitted', ...Array(19).fill('busy')]);
+    const unlockLink = await lockLink(link.id, { paused: false });
+    const attempts = attemptCalls(20, link.slug);
+    await unlockLink(TEST_POOL_SIZE);
+    expect((await attempts).sort()).toEqual(['admitted', ...Array(19).fill('busy')]);
     expect(device.listRings()).toHaveLength(1);
   });
 
@@ -100,15 +120,9 @@ describe('a paused link', () => {
 
   test('does not ring for an attempt that read it just before the pause committed', async () => {
     const { link } = await setUpLink(server);
-    const pause = await server.database.startTransaction().execute();
-    await pause
-      .updateTable('links')
-      .set({ paused: true, version: 1 })
-      .where('id', '=', link.id)
-      .execute();
+    const commitPause = await lockLink(link.id, { paused: true, version: 1 });
     const attempt = attemptCall(link.slug);
-    await expect.poll(countLockWaits).toBe(1);
-    await pause.commit().execute();
+    await commitPause(1);
     expect(await attempt).toBe('unavailable');
   });
 });
