@@ -16,7 +16,7 @@ export const SAFETY_EMOJI: readonly string[] = Array.from(
     '🚗🚲🚀🚂🚁⛵⚓🏠' +
     '🎸🎺🎤🔔🎲⚽🏆🎈' +
     '🔑🔨💡📷📎⏰🎁🔒' +
-    '👑👓🎩👕👂👣👻⛄',
+    '👑👓🎩👕👂👣👻📚',
 );
 
 export function deriveSafetyCode(callerKeys: Uint8Array, ownerKeys: Uint8Array): string {

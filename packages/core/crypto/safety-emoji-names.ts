@@ -65,7 +65,7 @@ export const SAFETY_EMOJI_NAMES: readonly string[] = [
   'ear',
   'footprints',
   'ghost',
-  'snowman without snow',
+  'books',
 ];
 
 export interface NamedEmoji {

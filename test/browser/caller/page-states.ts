@@ -33,7 +33,7 @@ function createEndedState(
   };
 }
 
-const answered = { safetyCode: '🐙🌲⛄🎂🔑', connectedAt: Date.now() - 83_000 };
+const answered = { safetyCode: '🐙🌲📚🎂🔑', connectedAt: Date.now() - 83_000 };
 const sentNote = { id: 'car-in-way', delivery: 'sent' } as const;
 
 export const PAGE_STATES: Record<string, PageState> = {
