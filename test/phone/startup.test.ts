@@ -15,7 +15,6 @@ import {
   readServerRows,
   rejectOperation,
   requestRing,
-  ringPhone,
   server,
   setUpServer,
   waitForCallStatus,
