@@ -53,6 +53,7 @@ export function CallView({ call, title, speaker, onReport }: CallViewProps): Rea
       {isFocused && <StatusBar barStyle="light-content" />}
       <GradientBackground />
       <ScrollView
+        tabIndex={0}
         alwaysBounceVertical={false}
         style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}
@@ -73,7 +74,7 @@ export function CallView({ call, title, speaker, onReport }: CallViewProps): Rea
           <View style={styles.panel}>
             <SafetyCodeView safetyCode={state.safetyCode} nameColor={DARK_COLORS.text} />
             <AppText variant="footnote" isCentered style={[styles.secondaryText, styles.hint]}>
-              If you both see the same five emoji, nobody is listening in between.
+              If you both see the same five emoji, nobody is listening in.
             </AppText>
           </View>
         )}

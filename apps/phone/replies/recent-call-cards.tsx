@@ -1,4 +1,6 @@
 import { NOTE_TEXTS } from '@call-link/core/protocol/follow-up.ts';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,6 +13,7 @@ import { Card } from '../ui/group.tsx';
 import { IconBadge } from '../ui/icon-badge.tsx';
 import { useServices } from '../ui/services-context.ts';
 import { RADIUS, SPACING } from '../ui/theme.ts';
+import { Touchable } from '../ui/touchable.tsx';
 import { useColors } from '../ui/use-colors.ts';
 import { useTickingValue } from '../ui/use-ticking-value.ts';
 import { ReplyPanel } from './reply-panel.tsx';
@@ -30,6 +33,7 @@ export function RecentCallCards({ linkId }: { linkId?: string }): ReactNode {
 
 function RecentCallCard({ record }: { record: CallRecord }): ReactNode {
   const { clock } = useServices();
+  const navigation = useNavigation();
   const colors = useColors();
   const link = useLink(record.linkId);
   const { title, icon, tone } = OUTCOMES[record.outcome];
@@ -40,7 +44,11 @@ function RecentCallCard({ record }: { record: CallRecord }): ReactNode {
 
   return (
     <Card testID="recent-call">
-      <View style={styles.heading}>
+      <Touchable
+        label={`${title} ${elapsedTime}, ${link.name}`}
+        onPress={() => navigation.navigate('CallRecord', { callId: record.id })}
+        style={styles.heading}
+      >
         <IconBadge icon={icon} tone={tone} size="medium" />
         <View style={styles.texts}>
           <AppText variant="headline">{link.name}</AppText>
@@ -48,7 +56,8 @@ function RecentCallCard({ record }: { record: CallRecord }): ReactNode {
             {title} · {elapsedTime}
           </AppText>
         </View>
-      </View>
+        <ChevronRight size={18} color={colors.secondaryText} />
+      </Touchable>
       {record.note && (
         <View style={[styles.note, { backgroundColor: colors.fill }]}>
           <AppText>{NOTE_TEXTS[record.note]}</AppText>

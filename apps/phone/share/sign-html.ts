@@ -20,7 +20,7 @@ const SIGN_CSS = `
     overflow-wrap: anywhere;
   }
   h1 { margin: 8mm 0 0; font-size: 50pt; letter-spacing: -0.02em; }
-  h2 { margin: 4mm 0 0; font-size: 28pt; font-weight: 500; }
+  h2 { max-height: 4.8em; margin: 4mm 0 0; overflow: hidden; font-size: 28pt; font-weight: 500; }
   svg { display: block; width: 135mm; height: 135mm; margin: 0 auto; }
   p { margin: 0 0 3mm; }
   .detail { color: ${PRINT_COLORS.secondaryInk}; font-size: 12pt; }

@@ -30,6 +30,8 @@ export function Screen({ children, footer, scrollRef }: ScreenProps): ReactNode 
     >
       <ScrollView
         ref={scrollRef}
+        // A hardware keyboard must be able to scroll content that holds no control.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
       >

@@ -74,7 +74,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactN
       <Animated.View
         style={[styles.sheet, { backgroundColor: colors.surface, transform: [{ translateY }] }]}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
           <AppText role="heading" variant="title" isCentered>
             {title}
           </AppText>

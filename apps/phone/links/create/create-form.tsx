@@ -69,7 +69,11 @@ export function CreateForm(): ReactNode {
     }
     const link = await links.createLink(result.value);
     markSaved();
-    navigation.dispatch(StackActions.replace('Share', { linkId: link.id }));
+    navigation.dispatch({
+      ...StackActions.replace('Share', { linkId: link.id }),
+      // Without a target the top screen is replaced, which by now may be Links or a call.
+      target: navigation.getState()?.key,
+    });
   });
 
   return (

@@ -6,8 +6,8 @@ import { useServices } from '../../ui/services-context.ts';
 import { TextFieldRow } from '../../ui/text-field.tsx';
 import { DayPicker } from './day-picker.tsx';
 
-const HINT = 'Your phone stays silent, and callers see “Not available right now”.';
-const OVERNIGHT_HINT = `${HINT} Quiet hours start on the chosen days and end the next day.`;
+const HINT = 'Calls don’t ring during quiet hours.';
+const OVERNIGHT_HINT = `${HINT} They start on the chosen days and end the next day.`;
 
 interface QuietHoursFieldProps {
   value: QuietHours;
