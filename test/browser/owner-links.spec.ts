@@ -1,0 +1,94 @@
+import { expect, listRows, test } from './owner/fixtures.ts';
+import { seedDatabase } from './owner/seed-database.ts';
+
+test('a swipe deletes nothing when its confirmation is cancelled', async ({ server, owner }) => {
+  await owner.addLink();
+
+  await owner.swipeFirstLink();
+  await owner.pressButton('Cancel');
+
+  await owner.openFirstLink();
+  await owner.expectText('No calls yet');
+  expect(await listRows(server, 'links')).toHaveLength(1);
+});
+
+test('offline, a banner appears and creating and editing are disabled', async ({ owner }) => {
+  await owner.addLink();
+
+  await owner.setSwitch('Offline', true);
+
+  await owner.expectText('You’re offline');
+  for (const name of ['New link', 'Delivery']) await expect(owner.getButton(name)).toBeDisabled();
+  await owner.openFirstLink();
+  for (const name of ['Pause', 'Change expiry', 'Quiet hours, Off']) {
+    await expect(owner.getButton(name)).toBeDisabled();
+  }
+});
+
+test('an offline deletion is noted until the server has it', async ({ server, owner }) => {
+  const note = owner.getText('A deleted link stops working once this phone is back online.');
+  await owner.addLink();
+  await owner.setSwitch('Offline', true);
+  await owner.openFirstLink();
+  await owner.pressButton('Delete');
+  await owner.dialog.getByRole('button', { name: 'Delete' }).click();
+  await expect(note).toBeVisible();
+
+  await owner.setSwitch('Offline', false);
+
+  await expect(note).toBeHidden();
+  expect(await listRows(server, 'links')).toEqual([]);
+});
+
+test.describe('with 200 links and 5,000 records', () => {
+  const MAX_MOUNTED_ROW_COUNT = 80;
+
+  test.beforeEach(({ owner }) => seedDatabase(owner, { linkCount: 200, recordCount: 5_000 }));
+
+  /** Scrolls until `targetRow` is mounted, and returns the most rows that were mounted at once. */
+  async function scrollToRow(rows, targetRow) {
+    let maxRowCount = 0;
+    await expect(async () => {
+      await rows.last().evaluate((row) => row.scrollIntoView());
+      maxRowCount = Math.max(maxRowCount, await rows.count());
+      expect(await targetRow.count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [100] });
+    return maxRowCount;
+  }
+
+  test('both lists mount a bounded number of rows while they scroll', async ({ owner }) => {
+    const { linkRows, callRecords } = owner;
+    await owner.pressButton(/^Delivery, /);
+    const record150 = callRecords.filter({ hasText: /^Answered2:30/ });
+    expect(await scrollToRow(callRecords, record150)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+
+    await owner.goBack();
+    const lastLink = linkRows.filter({ hasText: 'Copy 199' });
+    expect(await scrollToRow(linkRows, lastLink)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  });
+
+  test('a tick changes only the text of countdowns', async ({ owner }) => {
+    const listNextChanges = () =>
+      owner.app.evaluate(
+        (app) =>
+          new Promise((resolve) => {
+            const observer = new MutationObserver((mutations) => {
+              observer.disconnect();
+              resolve([
+                ...new Set(mutations.map(({ target }) => target.parentElement.dataset.testid)),
+              ]);
+            });
+            observer.observe(app, {
+              subtree: true,
+              childList: true,
+              attributes: true,
+              characterData: true,
+            });
+          }),
+      );
+
+    // The first changes are the list mounting its rows in batches.
+    await expect.poll(listNextChanges).toEqual(['countdown']);
+    expect(await listNextChanges()).toEqual(['countdown']);
+  });
+});
