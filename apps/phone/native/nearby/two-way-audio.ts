@@ -1,6 +1,6 @@
 /** Raw 16 kHz audio with the system's echo cancellation, through expo-two-way-audio. */
 import * as TwoWayAudio from '@speechmatics/expo-two-way-audio';
-import { Platform } from 'react-native';
+import { Platform, type EventSubscription } from 'react-native';
 import type { AudioSession, NearbyAudio } from '../../nearby/platform.ts';
 
 async function startRecording(): Promise<void> {
@@ -15,7 +15,7 @@ async function startRecording(): Promise<void> {
 
 async function openAudio(onCapture: (samples: Int16Array) => void): Promise<AudioSession> {
   await startRecording();
-  const subscriptions: { remove(): void }[] = [
+  const subscriptions = [
     // The copy aligns the bytes for 16-bit access.
     TwoWayAudio.addExpoTwoWayAudioEventListener('onMicrophoneData', ({ data }) =>
       onCapture(new Int16Array(data.slice().buffer)),
@@ -25,7 +25,7 @@ async function openAudio(onCapture: (samples: Int16Array) => void): Promise<Audi
     TwoWayAudio.addExpoTwoWayAudioEventListener('onAudioInterruption', ({ data }) => {
       if (data === 'blocked' && Platform.OS === 'ios') TwoWayAudio.restart();
     }),
-  ];
+  ] as EventSubscription[];
 
   return {
     play: (samples) => {
