@@ -2,12 +2,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { CoturnHost } from '@call-link/server/relay/coturn/coturn-relay.ts';
 import { probeStunServer } from '@call-link/server/relay/coturn/stun-probe.ts';
+import { allocateFreePort } from './free-port.ts';
 
 const SHIPPED_CONFIG_URL = new URL(
   '../../apps/server/relay/coturn/turnserver.conf',
@@ -24,14 +24,6 @@ export interface CoturnProcess extends CoturnHost {
   /** Returns coturn's output so far. It is complete once `stop` has resolved. */
   getLog(): string;
   stop(): Promise<void>;
-}
-
-async function findFreePort() {
-  const server = createServer().listen(0, HOST);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }
 
 async function waitUntilListening(port: number) {
@@ -52,7 +44,7 @@ export async function startCoturn(options: {
   port?: number;
   extraSettings?: string[];
 }): Promise<CoturnProcess> {
-  const { secret, port = await findFreePort(), extraSettings = [] } = options;
+  const { secret, port = await allocateFreePort(), extraSettings = [] } = options;
   const directory = await mkdtemp(join(tmpdir(), 'coturn-'));
   const configPath = join(directory, 'turnserver.conf');
   const settings = [

@@ -1,6 +1,5 @@
 /** Parsers for URLs, hosts and ports. An error's message completes a sentence about the setting. */
 import { isIP, isIPv6 } from 'node:net';
-import proxyAddr from '@fastify/proxy-addr';
 import ipaddr from 'ipaddr.js';
 import Joi from 'joi';
 import type { RelayPorts, RelayTransport } from '../relay/urls.ts';
@@ -106,12 +105,18 @@ export function parseRelayPorts(text: string): RelayPorts {
   return ports;
 }
 
+/** A range of /0 would let any client choose its own address. */
+function isProxyRange(text: string): boolean {
+  const [, address = '', prefixLength] = /^([\da-f.:]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  return isIP(address) !== 0 && (prefixLength === undefined || ipaddr.isValidCIDR(text));
+}
+
 export function parseTrustedProxies(text: string): string[] {
-  const proxies = splitList(text.toLowerCase());
-  try {
-    proxyAddr.compile(proxies);
-  } catch (cause) {
-    throw new Error('must list IP addresses, CIDR ranges other than /0, or "loopback"', { cause });
+  const proxies = splitList(text.toLowerCase()).flatMap((item) =>
+    item === 'localhost' ? ['127.0.0.1', '::1'] : [item],
+  );
+  if (!proxies.every(isProxyRange)) {
+    throw new Error('must list IP addresses, or CIDR ranges other than /0');
   }
   return proxies;
 }

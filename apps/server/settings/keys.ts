@@ -52,7 +52,8 @@ export function readApnsKey(value: string): string {
 
 function parseServiceAccount(json: string): ServiceAccount {
   try {
-    const fields = Joi.attempt(JSON.parse(json), serviceAccountSchema);
+    // Some tools expand the key's `\n` escapes, and JSON allows no line break within a string.
+    const fields = Joi.attempt(JSON.parse(json.replace(/[\r\n]/g, ' ')), serviceAccountSchema);
     return {
       projectId: fields.project_id,
       clientEmail: fields.client_email,
