@@ -46,17 +46,19 @@ export function createLeases({
     if (activity.length === 0) return;
 
     // The owner's socket does not renew a ring: a phone must stop ringing for a caller who is gone.
+    // The caller's does not renew a connected call: a stranger must not hold a dead phone's line.
     // Locking in the order of ids keeps the renewals of two processes from deadlocking.
     await sql`
       with activity as (
         select "callId" as call_id,
-          max("activeAt") as active_at,
-          max("activeAt") filter (where source <> 'owner') as caller_active_at
+          max("activeAt") filter (where source <> 'owner') as caller_active_at,
+          max("activeAt") filter (where source <> 'caller') as owner_active_at
         from json_to_recordset(${JSON.stringify(activity)})
           as ("callId" uuid, source text, "activeAt" bigint)
         group by "callId"
       ), renewals as (
-        select id, case state when 'ringing' then caller_active_at else active_at end as active_at
+        select id,
+          case state when 'ringing' then caller_active_at else owner_active_at end as active_at
         from calls join activity on call_id = id
         where ended_at is null
         order by id for no key update of calls

@@ -1,4 +1,5 @@
 /** Keeps the gate of this process's relay equal to the state in each call's row. */
+import { isLeaseExpired } from '@call-link/core/protocol/signalling.ts';
 import type { Queries } from '../database/database.ts';
 import type { Relay } from '../relay/relay.ts';
 import { readSnapshots, type CallSnapshot } from './call-snapshot.ts';
@@ -7,11 +8,6 @@ export interface RelayGate {
   applySnapshot(call: CallSnapshot): void;
   /** Reads the row of every relayed call, in case the bus has lost an event. */
   reconcile(): Promise<void>;
-}
-
-/** An expired lease shows only that the database lost sight of the call. Voice may still flow. */
-function hasLostLease({ status }: CallSnapshot): boolean {
-  return status.state === 'ended' && status.reason === 'connection-lost';
 }
 
 export function createRelayGate({
@@ -37,7 +33,7 @@ export function createRelayGate({
 
   return {
     applySnapshot: (call) => {
-      if (isAssigned(call) && !hasLostLease(call)) setCallState(call);
+      if (isAssigned(call) && !isLeaseExpired(call.status)) setCallState(call);
     },
     reconcile: async () => {
       const relayedCalls = await relay.listCalls();
@@ -46,7 +42,7 @@ export function createRelayGate({
       );
       const callIds = new Set([...assignedCallIds, ...relayedCalls.map(({ callId }) => callId)]);
       for (const call of await readSnapshots(database, [...callIds])) {
-        if (!hasLostLease(call) || !activeCallIds.has(call.id)) setCallState(call);
+        if (!isLeaseExpired(call.status) || !activeCallIds.has(call.id)) setCallState(call);
       }
     },
   };

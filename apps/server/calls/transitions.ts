@@ -64,6 +64,18 @@ function listLeaveRules(role: Role, reason: LeaveReason, nowMs: number): EndRule
   ];
 }
 
+/** Makes the end of a call final if it was only an expired lease. Returns the stored state. */
+async function finalizeCallEnd(queries: Queries, callId: string): Promise<CallSnapshot> {
+  const row = await queries
+    .updateTable('calls')
+    .set({ end_reason: 'hung-up', version: sql`version + 1` })
+    .where('id', '=', callId)
+    .where('end_reason', '=', 'connection-lost')
+    .returning(SNAPSHOT_COLUMNS)
+    .executeTakeFirst();
+  return row ? toSnapshot(row) : readSnapshot(queries, callId);
+}
+
 export async function leaveCall(
   context: ServerContext,
   callId: string,
@@ -73,5 +85,6 @@ export async function leaveCall(
   for (const rule of listLeaveRules(role, reason, context.clock.now())) {
     if (await endCall(context, callId, rule)) return;
   }
-  context.bus.publish({ type: 'call-changed', call: await readSnapshot(context.database, callId) });
+  const call = await finalizeCallEnd(context.database, callId);
+  context.bus.publish({ type: 'call-changed', call });
 }

@@ -1,4 +1,5 @@
 /** How long each row is kept, and the sweep that deletes the rest. docs/limits.md lists the same. */
+import { MAX_CALL_DURATION_MS } from '@call-link/core/protocol/timeouts.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context.ts';
 import type { Queries } from '../database/database.ts';
@@ -27,6 +28,13 @@ const RETENTION_RULES: RetentionRule[] = [
     table: 'calls',
     timeColumn: 'ended_at',
     retentionMs: 15 * MINUTE_MS,
+    condition: sql`not is_record_pending and end_reason <> 'connection-lost'`,
+  },
+  // Voice may flow past an expired lease, and the relay drops a call that has no row.
+  {
+    table: 'calls',
+    timeColumn: 'ended_at',
+    retentionMs: MAX_CALL_DURATION_MS,
     condition: sql`not is_record_pending`,
   },
   {

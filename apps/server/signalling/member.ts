@@ -1,4 +1,9 @@
-import type { Role, RoomStatus, ServerMessage } from '@call-link/core/protocol/signalling.ts';
+import {
+  isLeaseExpired,
+  type Role,
+  type RoomStatus,
+  type ServerMessage,
+} from '@call-link/core/protocol/signalling.ts';
 import type { CallSnapshot } from '../calls/call-snapshot.ts';
 import type { ServerContext } from '../context.ts';
 import { createRelayAccess } from '../relay/credentials.ts';
@@ -23,18 +28,22 @@ function getVisibleStatus(status: RoomStatus, role: Role): RoomStatus {
   return isHidden ? { state: 'ended', reason: 'no-answer' } : status;
 }
 
+function getStatusKey(status: RoomStatus): string {
+  return status.state === 'ended' ? status.reason : status.state;
+}
+
 export function createMember(
   { clock, config }: ServerContext,
   { callId, role, connection }: Pick<Member, 'callId' | 'role' | 'connection'>,
 ): Member {
   let hasJoined = false;
-  let sentState: RoomStatus['state'] | null = null;
+  let sentStatusKey: string | null = null;
   let sentRelayId: string | null = null;
 
   function sendStatus(status: RoomStatus): void {
-    sentState = status.state;
+    sentStatusKey = getStatusKey(status);
     connection.send({ type: 'status', status: getVisibleStatus(status, role) });
-    if (status.state === 'ended') connection.close('call-ended');
+    if (status.state === 'ended' && !isLeaseExpired(status)) connection.close('call-ended');
   }
 
   function sendRelay({ id, urls }: RelayEndpoint): void {
@@ -58,7 +67,7 @@ export function createMember(
     },
     sendChanges: ({ status, relay }, { isRelayRequested }) => {
       if (!hasJoined) return;
-      if (status.state !== sentState) sendStatus(status);
+      if (getStatusKey(status) !== sentStatusKey) sendStatus(status);
       // A relay with no gate would carry audio before Accept.
       const isRelayUsable = relay && (relay.isGated || status.state === 'connected');
       if (isRelayUsable && (isRelayRequested || relay.id !== sentRelayId)) sendRelay(relay);

@@ -40,6 +40,14 @@ export type RoomEndReason = (typeof ROOM_END_REASONS)[number];
 export type RoomStatus =
   { state: 'ringing' } | { state: 'connected' } | { state: 'ended'; reason: RoomEndReason };
 
+/**
+ * An expired lease frees the line, but shows only that the server lost contact with the call. Voice
+ * may still flow, so the sockets and the relay stay open until a side leaves.
+ */
+export function isLeaseExpired(status: RoomStatus): boolean {
+  return status.state === 'ended' && status.reason === 'connection-lost';
+}
+
 /** A TURN server and its time-limited credentials, in the shape of `RTCIceServer`. */
 export interface RelayAccess {
   urls: string[];
@@ -76,7 +84,7 @@ export type ClientMessage =
   | SignalMessage;
 
 export type ServerMessage =
-  /** The first answer to `join`, and sent on every change. The socket closes after `ended`. */
+  /** The first answer to `join`, and sent on every change. The socket closes after a final `ended`. */
   | { type: 'status'; status: RoomStatus }
   /**
    * Sent to both sides when either joins or asks for a refresh, and when the call moves to another

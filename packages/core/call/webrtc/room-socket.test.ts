@@ -20,9 +20,9 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 describe('the room socket', () => {
-  it('pings after 2 seconds without a message', () => {
+  it('pings after 1.5 seconds without a message', () => {
     const { sockets } = openConnectedSocket();
-    vi.advanceTimersByTime(2_000);
+    vi.advanceTimersByTime(1_500);
     expect(sockets[0].sentMessages).toEqual([{ type: 'ping' }]);
   });
 
@@ -32,6 +32,32 @@ describe('the room socket', () => {
     expect(onConnectionLost).toHaveBeenCalledOnce();
     expect(sockets[0].close).toHaveBeenCalledOnce();
     expect(sockets).toHaveLength(2);
+  });
+
+  it('switches to a standby connection that opens while a pong is overdue', () => {
+    const { roomSocket, sockets, onOpen } = openConnectedSocket();
+    vi.advanceTimersByTime(2_250);
+    sockets[1].onOpen();
+    roomSocket.send({ type: 'accept' });
+    expect(sockets[0].close).toHaveBeenCalledOnce();
+    expect(onOpen).toHaveBeenCalledTimes(2);
+    expect(sockets[1].sentMessages).toEqual([{ type: 'accept' }]);
+  });
+
+  it('keeps a slow connection whose pong arrives before the standby opens', () => {
+    const { sockets, onConnectionLost } = openConnectedSocket();
+    vi.advanceTimersByTime(4_000);
+    sockets[0].receive({ type: 'pong' });
+    expect(sockets[1].close).toHaveBeenCalledOnce();
+    expect(onConnectionLost).not.toHaveBeenCalled();
+  });
+
+  it('replaces an attempt that does not open within 4 seconds', () => {
+    const { sockets } = openConnectedSocket();
+    sockets[0].onClose();
+    vi.advanceTimersByTime(4_200);
+    expect(sockets[1].close).toHaveBeenCalledOnce();
+    expect(sockets).toHaveLength(3);
   });
 
   it('opens one new connection when an error and a close both arrive', () => {

@@ -6,6 +6,11 @@ import type { OpenSocket, Socket } from './platform.ts';
 const FIRST_OPEN_TIMEOUT_MS = 10_000;
 /** Short, because TCP's own backoff would leave a path that has returned unused for seconds. */
 const REOPEN_TIMEOUT_MS = 4_000;
+/**
+ * When a pong is this late, a standby connection races it. A dead connection is thus replaced
+ * early, as after a network change that nothing reported, and one that is only slow is kept.
+ */
+const STANDBY_DELAY_MS = 750;
 const PONG_TIMEOUT_MS = 3_000;
 const FIRST_RETRY_DELAY_MS = 50;
 const RETRY_DELAY_MS = 500;
@@ -28,70 +33,96 @@ export interface RoomSocket {
   close(): void;
 }
 
-export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
-  let socket: Socket | null = null;
-  let state: 'opening' | 'open' | 'answered' | 'closed' = 'opening';
-  let timer: ReturnType<typeof setTimeout> | undefined;
+/** Spreads out the clients of a server process that has just stopped. */
+function addJitter(delayMs: number): number {
+  return delayMs * (1 + Math.random());
+}
 
-  function restartTimer(callback: () => void, delayMs: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(callback, delayMs);
-  }
+export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
+  let activeSocket: Socket | null = null;
+  let openingSocket: Socket | null = null;
+  let hasServerAnswered = false;
+  let isClosed = false;
+  let livenessTimer: ReturnType<typeof setTimeout> | undefined;
+  let attemptTimer: ReturnType<typeof setTimeout> | undefined;
 
   function send(message: ClientMessage): void {
-    if (state === 'open' || state === 'answered') socket?.send(JSON.stringify(message));
+    activeSocket?.send(JSON.stringify(message));
   }
 
   function sendPing(): void {
-    restartTimer(reconnect, PONG_TIMEOUT_MS);
+    livenessTimer = setTimeout(dropConnection, PONG_TIMEOUT_MS);
+    scheduleAttempt(STANDBY_DELAY_MS);
     send({ type: 'ping' });
   }
 
-  function discardSocket(): void {
-    const discardedSocket = socket;
-    socket = null;
-    discardedSocket?.close();
+  function schedulePing(): void {
+    clearTimeout(livenessTimer);
+    livenessTimer = setTimeout(sendPing, PING_INTERVAL_MS);
   }
 
-  function connect(openTimeoutMs: number): void {
-    restartTimer(reconnect, openTimeoutMs);
-    const attempt = options.openSocket(options.url, {
+  function dropConnection(): void {
+    const socket = activeSocket;
+    if (!socket) return;
+    activeSocket = null;
+    hasServerAnswered = false;
+    clearTimeout(livenessTimer);
+    socket.close();
+    if (!isClosed) options.onConnectionLost();
+  }
+
+  function cancelAttempt(): void {
+    const socket = openingSocket;
+    openingSocket = null;
+    clearTimeout(attemptTimer);
+    socket?.close();
+  }
+
+  function scheduleAttempt(delayMs: number): void {
+    cancelAttempt();
+    attemptTimer = setTimeout(() => startAttempt(REOPEN_TIMEOUT_MS), delayMs);
+  }
+
+  function startAttempt(openTimeoutMs: number): void {
+    attemptTimer = setTimeout(() => scheduleAttempt(0), openTimeoutMs);
+    const socket = options.openSocket(options.url, {
       onOpen: () => {
-        if (socket !== attempt) return;
-        state = 'open';
-        restartTimer(sendPing, PING_INTERVAL_MS);
+        if (socket !== openingSocket) return;
+        clearTimeout(attemptTimer);
+        dropConnection();
+        openingSocket = null;
+        activeSocket = socket;
+        schedulePing();
         options.onOpen();
       },
       onMessage: (text) => {
-        if (socket !== attempt) return;
-        state = 'answered';
-        restartTimer(sendPing, PING_INTERVAL_MS);
+        if (socket !== activeSocket) return;
+        hasServerAnswered = true;
+        cancelAttempt();
+        schedulePing();
         const message = options.parseMessage(text);
         if (message) options.onMessage(message);
       },
       onClose: () => {
-        if (socket === attempt) reconnect();
+        if (socket === activeSocket) reconnect();
+        else if (socket === openingSocket) scheduleAttempt(addJitter(RETRY_DELAY_MS));
       },
     });
-    socket = attempt;
+    openingSocket = socket;
   }
 
   function reconnect(): void {
-    if (state === 'closed') return;
-    const delayMs = state === 'answered' ? FIRST_RETRY_DELAY_MS : RETRY_DELAY_MS;
-    state = 'opening';
-    discardSocket();
-    // The jitter spreads out the clients of a server process that has just stopped.
-    restartTimer(() => connect(REOPEN_TIMEOUT_MS), delayMs * (1 + Math.random()));
-    options.onConnectionLost();
+    if (isClosed) return;
+    scheduleAttempt(addJitter(hasServerAnswered ? FIRST_RETRY_DELAY_MS : RETRY_DELAY_MS));
+    dropConnection();
   }
 
   function close(): void {
-    state = 'closed';
-    clearTimeout(timer);
-    discardSocket();
+    isClosed = true;
+    cancelAttempt();
+    dropConnection();
   }
 
-  connect(FIRST_OPEN_TIMEOUT_MS);
+  startAttempt(FIRST_OPEN_TIMEOUT_MS);
   return { send, reconnect, close };
 }

@@ -152,6 +152,13 @@ describe('recovery', () => {
     expect(sockets[0].sentMessages.at(-1)).toEqual({ type: 'refresh-relay' });
   });
 
+  it('reports the media path as down when an ICE restart leaves it connecting', async () => {
+    const { events, setConnectionState } = await joinRoom('caller');
+    setConnectionState('connected');
+    setConnectionState('connecting');
+    expect(events.at(-1)).toEqual({ type: 'stream-removed' });
+  });
+
   it.each([
     ['connected', 0],
     ['disconnected', 1],
@@ -193,6 +200,14 @@ describe('leave', () => {
     vi.advanceTimersByTime(100);
     sockets[1].onOpen();
     expect(sockets[1].sentMessages.map(({ type }) => type)).toEqual(['join', 'leave']);
+  });
+
+  it('is sent by a call that has continued past its lease', async () => {
+    const { transport, sockets, setConnectionState } = await joinRoom('caller');
+    setConnectionState('connected');
+    sockets[0].receive({ type: 'status', status: { state: 'ended', reason: 'connection-lost' } });
+    transport.leave('hang-up');
+    expect(sockets[0].sentMessages.at(-1)).toEqual({ type: 'leave', reason: 'hang-up' });
   });
 
   it('stops retrying after 10 seconds', async () => {

@@ -1,6 +1,7 @@
 /** The `CallTransport` of link calls: signalling through the link server, media through its relay. */
 import type { SessionKeys } from '../../crypto/key-exchange.ts';
 import {
+  isLeaseExpired,
   SIGNALLING_PATH,
   type LeaveReason,
   type RelayAccess,
@@ -66,6 +67,7 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
   function releaseMedia(): void {
     if (isOver) return;
     isOver = true;
+    isStreamUp = false;
     clearInterval(relayRefreshTimer);
     removeNetworkListener();
     audio.close();
@@ -94,12 +96,15 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
       relayRefreshTimer = undefined;
       isStreamUp = true;
       emit({ type: 'stream-added' });
-    } else if (['disconnected', 'failed', 'closed'].includes(state) && !relayRefreshTimer) {
-      relayRefreshTimer = setInterval(requestRelayRefresh, RELAY_REFRESH_INTERVAL_MS);
-      requestRelayRefresh();
-      isStreamUp = false;
-      emit({ type: 'stream-removed' });
+      return;
     }
+    // An ICE restart can go from `connected` to `connecting`, and stay there if the peer is gone.
+    const isPathLost = ['disconnected', 'failed', 'closed'].includes(state);
+    if (relayRefreshTimer || !(isPathLost || isStreamUp)) return;
+    relayRefreshTimer = setInterval(requestRelayRefresh, RELAY_REFRESH_INTERVAL_MS);
+    if (isPathLost) requestRelayRefresh();
+    isStreamUp = false;
+    emit({ type: 'stream-removed' });
   }
 
   function connectMediaWhenReady(): void {
@@ -119,10 +124,9 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
   }
 
   function handleStatus(status: RoomStatus): void {
-    if (status.state === 'ended') {
+    if (status.state === 'ended' && !(isLeaseExpired(status) && isStreamUp)) {
       closeSocket();
-      // An expired lease only shows that the server lost sight of a call whose voice still flows.
-      if (status.reason !== 'connection-lost' || !isStreamUp) disconnect(status.reason);
+      disconnect(status.reason);
     }
     if (!isInRoom) {
       isInRoom = true;
