@@ -66,7 +66,7 @@ test('acceptance check 12: a denied microphone shows instructions and creates no
 
   await caller.call();
 
-  await caller.expectStatus(/microphone/i);
+  await caller.expectStatus('The microphone is blocked');
   await expect(caller.page.getByRole('listitem').first()).toBeVisible();
   expect(await server.database.selectFrom('calls').select('id').execute()).toEqual([]);
   expect(server.listRings()).toEqual([]);

@@ -29,6 +29,7 @@ async function findAvailablePorts() {
 
 function spawnDevCommand(settings: Record<string, string>) {
   const npm = spawn('npm', ['run', '--silent', 'dev'], {
+    cwd: new URL('../..', import.meta.url),
     env: { ...process.env, ...settings },
     // Its own process group, as a terminal gives it.
     detached: true,

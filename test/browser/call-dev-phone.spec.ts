@@ -3,9 +3,13 @@ import {
   expectVoiceBothWays,
   getLevelDb,
   getPeakLevelDb,
+  resetPeakLevels,
   SILENT_LEVEL_DB,
 } from './support/audio.ts';
 import { expect, test } from './support/call-fixtures.ts';
+
+/** Longer than the pause between two repeats of the ring tone. */
+const SILENCE_OBSERVATION_MS = 1_500;
 
 test('the ring tone plays until the ring ends', async ({ phone, ringingCaller }) => {
   await expect.poll(() => getPeakLevelDb(phone.page)).toBeGreaterThan(SILENT_LEVEL_DB);
@@ -14,6 +18,9 @@ test('the ring tone plays until the ring ends', async ({ phone, ringingCaller })
 
   await expect(phone.incomingCall).toBeHidden();
   await expect.poll(() => getLevelDb(phone.page)).toBe(-Infinity);
+  await resetPeakLevels(phone.page);
+  await phone.page.waitForTimeout(SILENCE_OBSERVATION_MS);
+  expect(await getPeakLevelDb(phone.page)).toBe(-Infinity);
 });
 
 test('Focus suppresses the ring and silences the missed-call notice', async ({ phone, caller }) => {
