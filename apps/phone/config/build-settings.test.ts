@@ -1,7 +1,10 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import fc from 'fast-check';
 import { base64 } from '@scure/base';
-import { describe, expect, it } from 'vitest';
-import { readBuildSettings } from './build-settings.ts';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { loadVariables, readBuildSettings } from './build-settings.ts';
 
 const CURRENT_PIN = `${'A'.repeat(43)}=`;
 const BACKUP_PIN = `${'B'.repeat(43)}=`;
@@ -56,4 +59,11 @@ it('lets a development build use an http address without pins', () => {
     url: 'http://localhost:3000',
     pins: [],
   });
+});
+
+it("loads the variables in the project's .env file", () => {
+  const projectDirectory = mkdtempSync(join(tmpdir(), 'call-link-settings-'));
+  onTestFinished(() => rmSync(projectDirectory, { recursive: true }));
+  writeFileSync(join(projectDirectory, '.env'), 'APPLE_TEAM_ID=ABCDE12345');
+  expect(loadVariables(projectDirectory).APPLE_TEAM_ID).toBe('ABCDE12345');
 });

@@ -1,4 +1,5 @@
 /** The settings of a phone build, read from the environment. docs/phone-builds.md describes each. */
+import { parseProjectEnv } from '@expo/env';
 import Joi from 'joi';
 
 /** The part of the settings that the app reads at run time. */
@@ -19,6 +20,8 @@ export interface BuildSettings {
   googleServicesJson: string;
   easProjectId: string | undefined;
 }
+
+type Variables = Record<string, string | undefined>;
 
 interface Environment {
   LINK_SERVER_URL: string;
@@ -81,12 +84,17 @@ function assertPinned({ url, pins }: LinkServerSettings): void {
   }
 }
 
+/** Reads `.env` too, because `expo export` evaluates the configuration before it loads that file. */
+export function loadVariables(projectDirectory: string): Variables {
+  return { ...parseProjectEnv(projectDirectory, { silent: true }).env, ...process.env };
+}
+
 /** Throws an error that names each setting that is missing or malformed. */
 export function readBuildSettings(
-  variables: Record<string, string | undefined>,
+  variables: Variables,
   { isPinningRequired }: { isPinningRequired: boolean },
 ): BuildSettings {
-  const result = environmentSchema.validate({ ...variables });
+  const result = environmentSchema.validate(variables);
   // A joi error also holds the whole environment, which must stay out of build logs.
   if (result.error) throw new Error(result.error.message);
   const environment = result.value;

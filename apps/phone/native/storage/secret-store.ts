@@ -7,5 +7,4 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const secretStore: SecretStore = {
   read: (name) => SecureStore.getItemAsync(name, OPTIONS),
   write: (name, value) => SecureStore.setItemAsync(name, value, OPTIONS),
-  delete: (name) => SecureStore.deleteItemAsync(name, OPTIONS),
 };
