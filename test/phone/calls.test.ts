@@ -154,7 +154,10 @@ describe('a ring on a killed app', () => {
     await launch;
 
     await waitForCallStatus(call, 'connected');
-    await expect.poll(() => phone.microphone.openCount).toBe(1);
+    await expect
+      .poll(phone.callUi.getLastCall)
+      .toMatchObject({ isConnected: true, endReason: null });
+    expect(phone.microphone.openCount).toBe(1);
     expect(phone.listOperations('http calls/join')).toHaveLength(1);
   });
 

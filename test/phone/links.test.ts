@@ -95,6 +95,16 @@ describe('create', () => {
     expect(phone.storage.runSql('SELECT id FROM links')).toEqual([]);
   });
 
+  test('a create that crashed before its request leaves no row', async () => {
+    const phone = await createOwnerPhone();
+    phone.interceptOnce('http links/create', phone.killApp);
+    void createLink(phone);
+    await expect.poll(() => listRequestRoutes(phone)).toContain('links/create');
+
+    await phone.launchApp();
+    await expect.poll(() => phone.storage.runSql('SELECT id FROM links')).toEqual([]);
+  });
+
   test('a sync during a create keeps the new link', async () => {
     const phone = await createOwnerPhone();
     const response = delayResponse(phone, 'http links/create');

@@ -141,9 +141,9 @@ describe('onboarding', () => {
 
   test('a phone with a declined age gate never contacts the server', async () => {
     const phone = createPhone();
-    const { device, syncNow } = await phone.launchApp();
+    const { device, links, syncNow } = await phone.launchApp();
     await device.declineAge();
-    await syncNow();
+    await Promise.allSettled([syncNow(), links.createFromPreset('delivery')]);
     expect(listRequestRoutes(phone)).toEqual([]);
   });
 
