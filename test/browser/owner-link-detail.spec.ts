@@ -23,8 +23,8 @@ test('the quiet-hours editor saves the times, the days and the time zone', async
   await owner.getControl('switch', 'Quiet hours').click();
   await owner.app.getByLabel('Start').fill('12:00');
   await owner.app.getByLabel('End', { exact: true }).fill('13:30');
-  await owner.getControl('checkbox', 'Saturday').click();
-  await owner.getControl('checkbox', 'Sunday').click();
+  await owner.getControl('checkbox', 'Sat').click();
+  await owner.getControl('checkbox', 'Sun').click();
   await owner.getField('Time zone').fill('Europe/Kyiv');
   await owner.saveEdit();
 

@@ -58,7 +58,7 @@ test.describe('with 200 links and 5,000 records', () => {
 
   test('both lists mount a bounded number of rows while they scroll', async ({ owner }) => {
     const { linkRows, callRecords } = owner;
-    await owner.pressButton(/^Delivery, /);
+    await owner.openLink('Delivery');
     const record150 = callRecords.filter({ hasText: /^Answered2:30/ });
     expect(await scrollToRow(callRecords, record150)).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 

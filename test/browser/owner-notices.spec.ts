@@ -47,7 +47,7 @@ test('the Live Activity switch decides which countdowns are on the Lock Screen',
 }) => {
   await owner.addLink('Delivery');
   await owner.addLink('Business');
-  await owner.pressButton(/^Business, /);
+  await owner.openLink('Business');
 
   await owner.getControl('switch', 'Live Activity').click();
 

@@ -42,7 +42,7 @@ test('write the images of the README and the owner’s guide', async ({
   await expect(owner.getByTestId('call-status')).toHaveText(/^0:(?!0[0-2])/);
   const [inCall, callerPage] = await Promise.all([capturePhone(), caller.page.screenshot()]);
   await owner.hangUp();
-  await owner.pressButton(/^Front door, /);
+  await owner.openLink('Front door');
   await expect(owner.callRecords).toBeVisible();
   const detail = await capturePhone();
   await owner.goBack();

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { Chip, type ChipProps } from '../ui/chip.tsx';
 import type { LifecycleStatus } from './link-machine.ts';
 
-export const STATUS_CHIPS: Record<LifecycleStatus, ChipProps> = {
+const STATUS_CHIPS: Record<LifecycleStatus, ChipProps> = {
   active: { label: 'Active', icon: Check, tone: 'positive' },
   paused: { label: 'Paused', icon: Pause, tone: 'warning' },
   quiet: { label: 'Quiet', icon: Moon, tone: 'accent' },

@@ -45,7 +45,7 @@ function RecentCallCard({ record }: { record: CallRecord }): ReactNode {
   return (
     <Card testID="recent-call">
       <Touchable
-        label={`${title} ${elapsedTime}, ${link.name}`}
+        label={null}
         onPress={() => navigation.navigate('CallRecord', { callId: record.id })}
         style={styles.heading}
       >

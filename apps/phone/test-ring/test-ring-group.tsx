@@ -26,10 +26,15 @@ export function TestRingGroup(): ReactNode {
   const scheduleAction = useAction(testRing.scheduleRing);
   return (
     <View style={styles.container}>
-      <Group>
+      <Group
+        footer={
+          isOffline
+            ? 'Needs an internet connection.'
+            : 'Rings this phone in five seconds, as a real call would.'
+        }
+      >
         <ActionRow
           label="Test ring"
-          detail={isOffline ? 'Needs an internet connection' : 'Rings this phone in five seconds'}
           icon={BellRing}
           isDisabled={isOffline || IN_PROGRESS_STATUSES.includes(state.status)}
           onPress={scheduleAction.run}

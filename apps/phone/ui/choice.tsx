@@ -22,14 +22,13 @@ export function ChoiceGrid({ label, children }: ChoiceGridProps): ReactNode {
 }
 
 interface ChoiceProps {
-  /** The accessible name, and the visible text unless `shortLabel` is given. */
+  /** The visible text, which is also the accessible name. */
   label: string;
-  shortLabel?: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function Choice({ label, shortLabel = label, isSelected, onPress }: ChoiceProps): ReactNode {
+export function Choice({ label, isSelected, onPress }: ChoiceProps): ReactNode {
   const colors = useColors();
   const columnCount = useFontScale() > 1 ? 2 : 3;
   return (
@@ -42,7 +41,7 @@ export function Choice({ label, shortLabel = label, isSelected, onPress }: Choic
         style={[styles.choice, { backgroundColor: isSelected ? colors.accentSolid : colors.fill }]}
       >
         <AppText variant="label" color={isSelected ? 'onSolid' : 'text'} isCentered>
-          {shortLabel}
+          {label}
         </AppText>
       </Touchable>
     </View>

@@ -11,7 +11,6 @@ import { Touchable } from './touchable.tsx';
 import { useColors } from './use-colors.ts';
 
 interface RowContentProps {
-  /** The visible title, which is also the accessible name. */
   label: string;
   /** A second line below the label. */
   detail?: string | undefined;
@@ -19,6 +18,10 @@ interface RowContentProps {
   value?: string | undefined;
   icon?: LucideIcon;
   tone?: Tone;
+}
+
+function getAccessibleName({ label, value, detail }: RowContentProps): string {
+  return [label, value, detail].filter(Boolean).join(', ');
 }
 
 function RowContent({
@@ -82,7 +85,7 @@ export function NavigationRow({
   const colors = useColors();
   return (
     <Touchable
-      label={[content.label, content.value, content.detail].filter(Boolean).join(', ')}
+      label={getAccessibleName(content)}
       feedback="fill"
       onPress={onPress}
       isDisabled={isDisabled}
@@ -105,8 +108,7 @@ export function ActionRow({
 }: PressableRowProps): ReactNode {
   return (
     <Touchable
-      label={content.label}
-      accessibilityHint={content.detail}
+      label={getAccessibleName(content)}
       feedback="fill"
       onPress={onPress}
       isDisabled={isDisabled}
@@ -129,8 +131,7 @@ export function RadioRow({ isSelected, onSelect, ...content }: RadioRowProps): R
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={content.label}
-      accessibilityHint={content.detail}
+      label={getAccessibleName(content)}
       feedback="fill"
       onPress={onSelect}
       style={styles.row}

@@ -4,8 +4,8 @@ import { DISABLED_OPACITY, PRESSED_OPACITY } from './theme.ts';
 import { useColors } from './use-colors.ts';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
-  /** The accessible name. */
-  label: string;
+  /** The accessible name. Null names the control by all the text that it shows. */
+  label: string | null;
   /** How a press shows: a control dims, and a list row fills. */
   feedback?: 'dim' | 'fill';
   isDisabled?: boolean;
@@ -26,7 +26,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={label ?? undefined}
       disabled={isDisabled}
       style={({ pressed }) => [
         style,

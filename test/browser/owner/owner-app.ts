@@ -82,6 +82,7 @@ export function createOwnerApp(phone: DevPhone) {
     saveEdit,
     printSign,
     swipeFirstLink,
+    openLink: (name: string) => linkRows.filter({ hasText: name }).click(),
     openFirstLink: () => linkRows.first().click(),
     expectText: (text: string | RegExp) => expect(getText(text)).toBeVisible(),
   };

@@ -78,7 +78,7 @@ async function visitCalls({ owner, openCaller, inspectScreen }: Tour) {
   await owner.decline();
   await expect(owner.getButton('Call me now')).toBeVisible();
   await inspectScreen('links');
-  await owner.pressButton(/^Delivery, /);
+  await owner.openLink('Delivery');
   await expect(owner.getButton('Call me now')).toBeVisible();
   await inspectScreen('link-detail');
   await owner.pressButton(/^Answered/);

@@ -27,7 +27,8 @@ export function DayPicker({ days, onChange }: DayPickerProps): ReactNode {
             key={day}
             role="checkbox"
             aria-checked={isSelected}
-            label={name}
+            label={shortName}
+            accessibilityHint={name}
             onPress={() => onChange(toggledDays)}
             style={[styles.day, { minWidth: size, height: size }]}
           >

@@ -1,7 +1,7 @@
 import { LIFETIME_OPTIONS_SEC } from '@call-link/core/links/lifetime.ts';
 import type { ReactNode } from 'react';
 import { Choice, ChoiceGrid } from '../../ui/choice.tsx';
-import { formatDuration, formatShortDuration } from '../../ui/format-time.ts';
+import { formatShortDuration } from '../../ui/format-time.ts';
 import { Group } from '../../ui/group.tsx';
 import { TextFieldRow } from '../../ui/text-field.tsx';
 import { LIFETIME_UNITS, type LifetimeInput, type LifetimeUnit } from '../link-form.ts';
@@ -32,8 +32,7 @@ export function LifetimeField({ value, onChange, hint, error }: LifetimeFieldPro
         {LIFETIME_OPTIONS_SEC.map((lifetimeSec) => (
           <Choice
             key={lifetimeSec}
-            label={formatDuration(lifetimeSec)}
-            shortLabel={formatShortDuration(lifetimeSec)}
+            label={formatShortDuration(lifetimeSec)}
             isSelected={value.kind === 'option' && value.lifetimeSec === lifetimeSec}
             onPress={() => onChange({ kind: 'option', lifetimeSec })}
           />

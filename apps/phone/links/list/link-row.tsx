@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../ui/app-text.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { formatCount, formatDateTime } from '../../ui/format-time.ts';
 import { IconBadge } from '../../ui/icon-badge.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { SPACING } from '../../ui/theme.ts';
@@ -16,7 +15,7 @@ import { Countdown } from '../countdown.tsx';
 import { useIsReminderDue, useLinkDeletion, useLinkStatus } from '../link-hooks.ts';
 import type { LinkProps } from '../link-screen.tsx';
 import { PRESET_ICONS } from '../preset-icons.ts';
-import { STATUS_CHIPS, StatusChip } from '../status-chip.tsx';
+import { StatusChip } from '../status-chip.tsx';
 import { SwipeToDelete } from './swipe-to-delete.tsx';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -36,19 +35,11 @@ export const LinkRow = memo(function LinkRow({ link }: LinkProps): ReactNode {
   );
   const isExpired = status === 'expired';
 
-  const labelParts = [
-    link.name,
-    link.privateNote,
-    STATUS_CHIPS[status].label,
-    !isExpired && `expires ${formatDateTime(link.expiresAt)}`,
-    missedCount > 0 && formatCount(missedCount, 'missed call'),
-  ];
-
   return (
     <SwipeToDelete onDelete={requestDeletion}>
       <Touchable
         testID="link-row"
-        label={labelParts.filter(Boolean).join(', ')}
+        label={null}
         feedback="fill"
         onPress={() => navigation.navigate('LinkDetail', { linkId: link.id })}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../ui/app-text.tsx';
 import { formatDuration, formatShortDuration } from '../../ui/format-time.ts';
+import { Card } from '../../ui/group.tsx';
 import { useIsOffline } from '../../ui/offline-banner.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { RADIUS, SPACING } from '../../ui/theme.ts';
@@ -16,10 +17,9 @@ import { useFontScale } from '../../ui/use-font-scale.ts';
 import { PRESET_ICONS } from '../preset-icons.ts';
 
 const READY_PRESETS = PRESETS.filter((preset) => preset !== 'custom');
-/** Above this text size, a label no longer fits a tile of half the screen's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+const SHORTCUT_BASE_WIDTH = 64;
 
-/** One tile for each ready preset. A tap creates the link and opens Share. */
+/** One shortcut for each ready preset. A tap creates the link and opens Share. */
 export function PresetShortcuts(): ReactNode {
   const { device, links } = useServices();
   const navigation = useNavigation();
@@ -36,9 +36,9 @@ export function PresetShortcuts(): ReactNode {
   });
 
   return (
-    <View style={styles.grid}>
+    <Card style={styles.grid}>
       {READY_PRESETS.map((preset) => (
-        <ShortcutTile
+        <Shortcut
           key={preset}
           preset={preset}
           isLocked={isLocked}
@@ -47,11 +47,11 @@ export function PresetShortcuts(): ReactNode {
           onPress={() => (isLocked ? navigation.navigate('Create') : createAction.run(preset))}
         />
       ))}
-    </View>
+    </Card>
   );
 }
 
-interface ShortcutTileProps {
+interface ShortcutProps {
   preset: Preset;
   isLocked: boolean;
   isDisabled: boolean;
@@ -59,67 +59,57 @@ interface ShortcutTileProps {
   onPress: () => void;
 }
 
-function ShortcutTile({
-  preset,
-  isLocked,
-  isDisabled,
-  isPending,
-  onPress,
-}: ShortcutTileProps): ReactNode {
+function Shortcut({ preset, isLocked, isDisabled, isPending, onPress }: ShortcutProps): ReactNode {
   const colors = useColors();
-  const flexBasis = useFontScale() > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = SHORTCUT_BASE_WIDTH * useFontScale();
   const { name, lifetimeSec } = PRESET_DEFAULTS[preset];
   const Icon = isLocked ? Lock : PRESET_ICONS[preset];
   return (
-    <Touchable
-      label={name}
-      accessibilityHint={isLocked ? 'Locked' : `Creates a link for ${formatDuration(lifetimeSec)}`}
-      aria-busy={isPending}
-      isDisabled={isDisabled}
-      onPress={onPress}
-      style={[styles.tile, { flexBasis, backgroundColor: colors.surface }]}
-    >
-      <View
-        aria-hidden
-        style={[
-          styles.icon,
-          { backgroundColor: isLocked ? colors.neutralSolid : colors.accentSolid },
-        ]}
+    <View style={[styles.shortcut, { flexBasis }]}>
+      <Touchable
+        label={name}
+        accessibilityHint={
+          isLocked ? 'Locked' : `Creates a link for ${formatDuration(lifetimeSec)}`
+        }
+        aria-busy={isPending}
+        hitSlop={{ bottom: SPACING.xl }}
+        isDisabled={isDisabled}
+        onPress={onPress}
+        style={styles.button}
       >
-        {isPending ? (
-          <ActivityIndicator color={colors.onSolid} />
-        ) : (
-          <Icon size={20} color={colors.onSolid} />
-        )}
-      </View>
-      <View style={styles.texts}>
-        <AppText variant="label">{name}</AppText>
-        <AppText variant="footnote" color="secondaryText">
-          {formatShortDuration(lifetimeSec)}
+        <View
+          aria-hidden
+          style={[
+            styles.icon,
+            { backgroundColor: isLocked ? colors.neutralSolid : colors.accentSolid },
+          ]}
+        >
+          {isPending ? (
+            <ActivityIndicator color={colors.onSolid} />
+          ) : (
+            <Icon size={26} strokeWidth={1.8} color={colors.onSolid} />
+          )}
+        </View>
+        <AppText variant="caption" isCentered>
+          {name}
         </AppText>
-      </View>
-    </Touchable>
+      </Touchable>
+      <AppText aria-hidden variant="footnote" color="secondaryText" isCentered>
+        {formatShortDuration(lifetimeSec)}
+      </AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 64,
-    paddingLeft: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.group,
-  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: SPACING.xs },
+  shortcut: { flexGrow: 1 },
+  button: { alignItems: 'center', gap: SPACING.sm },
   icon: {
-    width: 38,
-    height: 38,
+    width: 54,
+    height: 54,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.capsule,
   },
-  texts: { flex: 1 },
 });
