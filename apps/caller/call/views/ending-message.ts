@@ -1,7 +1,7 @@
 /** The caller's words for each way in which a call can end. */
+import { formatTimer } from '@call-link/core/call/format-timer.ts';
 import type { Message, PagePhrases, PluralForms } from '../../languages/phrases.ts';
 import type { CallOutcome } from '../page-state.ts';
-import { formatCallDuration } from './call-timer.ts';
 
 function formatPlural(forms: PluralForms, count: number, language: string): string {
   const form = forms[new Intl.PluralRules(language).select(count)] ?? forms.other;
@@ -18,7 +18,7 @@ export function getEndingMessage(
     case 'hung-up':
     case 'cancelled':
     case 'time-limit': {
-      const hint = outcome.durationMs === null ? '' : formatCallDuration(outcome.durationMs);
+      const hint = outcome.durationMs === null ? '' : formatTimer(outcome.durationMs);
       return { title: phrases.callEnded, hint };
     }
     case 'connection-lost':
