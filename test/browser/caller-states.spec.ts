@@ -67,6 +67,19 @@ test.describe('an attempt that ends says why and releases the microphone', () =>
     await expectEnding(caller, 'Too many tries. Try again in 10 minutes.');
   });
 
+  test('unplugged microphone', async ({ device, link, openCaller }) => {
+    const caller = await openCaller(link.url);
+    const stream = await caller.page.evaluateHandle(async () => {
+      const microphoneStream = await navigator.mediaDevices.getUserMedia({ audio: true });
+      navigator.mediaDevices.getUserMedia = async () => microphoneStream;
+      return microphoneStream;
+    });
+    await caller.call();
+    await expect.poll(device.listRings).toHaveLength(1);
+    await stream.evaluate((value) => value.getTracks()[0].dispatchEvent(new Event('ended')));
+    await expectEnding(caller, 'Call failed, try again');
+  });
+
   test('unreachable server', async ({ link, openCaller }) => {
     const caller = await openCaller(link.url);
     await caller.page.route('**/v1/calls/ring', (route) => route.abort());
@@ -130,6 +143,8 @@ test('on a slow network, Call again is not busy with its own cancelled call', as
 
   firstResponse.resolve();
   await expect.poll(device.listRings).toHaveLength(2);
+  // The handler may still hold the second response, and would throw once the page has closed.
+  await caller.page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a page that is restored from the back/forward cache can call again', async ({
