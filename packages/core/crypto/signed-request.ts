@@ -51,12 +51,16 @@ export function signRequest(content: RequestContent, keyPair: KeyPair, nowMs: nu
     encodeSignedContent(content, { timeMs, nonce }),
     keyPair.secretKey,
   );
-  const fields = [
-    base64.encode(keyPair.publicKey),
-    timeMs,
-    base64.encode(nonce),
-    base64.encode(signature),
-  ];
+  return formatAuthorization({ publicKey: keyPair.publicKey, timeMs, nonce, signature });
+}
+
+export function formatAuthorization({
+  publicKey,
+  timeMs,
+  nonce,
+  signature,
+}: RequestSignature): string {
+  const fields = [base64.encode(publicKey), timeMs, base64.encode(nonce), base64.encode(signature)];
   return `Device ${fields.join('.')}`;
 }
 
