@@ -37,6 +37,10 @@ describe('Info.plist', () => {
     expect(info).not.toHaveProperty('NSUserActivityTypes');
   });
 
+  it('adopts the scene life cycle that the iOS 27 SDK requires', () => {
+    expect(info).toHaveProperty('UIApplicationSceneManifest');
+  });
+
   it('enables Live Activities', () => {
     expect(info.NSSupportsLiveActivities).toBe(true);
   });
@@ -73,7 +77,7 @@ describe('the widget extension', () => {
 
 it('starts Firebase and then JavaScript at launch, which a VoIP push triggers without a scene', () => {
   expect(project.readFile('CallLink/AppDelegate.swift')).toMatch(
-    /didFinishLaunchingWithOptions[^}]*FirebaseApp\.configure\(\)[^}]*startReactNative/,
+    /didFinishLaunchingWithOptions[^}]*FirebaseApp\.configure\(\)[^}]*initializeReactHost/,
   );
 });
 

@@ -3,6 +3,7 @@ import { RING_TIMEOUT_MS } from '@call-link/core/protocol/timeouts.ts';
 import type { ExpoConfig } from 'expo/config';
 import { withInfoPlist } from 'expo/config-plugins';
 import { DARK_COLORS, LIGHT_COLORS } from '../ui/theme.ts';
+import { withBackgroundLaunch } from './background-launch.ts';
 import type { BuildSettings } from './build-settings.ts';
 import { withNearbyTalk } from './nearby.ts';
 import { PRIVACY_MANIFEST } from './privacy-manifest.ts';
@@ -64,6 +65,8 @@ function listPlugins({ appId }: BuildSettings, assetDirectory: string): ExpoConf
           forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics', 'op-sqlite'],
           // The inspector takes over requests before their pins are checked.
           networkInspector: false,
+          // See background-launch.ts.
+          enableSceneSupport: true,
         },
       },
     ],
@@ -133,5 +136,5 @@ export function createExpoConfig(settings: BuildSettings, assetDirectory: string
     plugins: listPlugins(settings, assetDirectory),
     extra: { linkServer: settings.linkServer, eas: { projectId: settings.easProjectId } },
   };
-  return withNearbyTalk(withoutCallIntents(config));
+  return withNearbyTalk(withBackgroundLaunch(withoutCallIntents(config)));
 }
