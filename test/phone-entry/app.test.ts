@@ -75,6 +75,16 @@ describe('the first launch', () => {
     // The app corrects for the clock offset that it has measured, which is a fraction of a minute.
     expect(endsAt / 60_000).toBeCloseTo(owner.link.expiresAt / 60_000, 0);
   });
+
+  it('offers a screen reader the deletion that a swipe starts', async () => {
+    await owner.pressButton('Back');
+    const row = await owner.screen.findByTestId('link-row');
+    const action = row.props.accessibilityActions.find(({ label }) => label === 'Delete');
+
+    owner.fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: action.name } });
+
+    expect(await owner.screen.findByText('Delete “Delivery”?')).toBeTruthy();
+  });
 });
 
 it('extends the link when "Extend 30 days" launches the app', async () => {
