@@ -40,4 +40,9 @@ function createProject(platform) {
   };
 }
 
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  // On two cores, the default would be one worker.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};
