@@ -7,23 +7,47 @@ import {
   type NetConnectOpts,
   type Socket,
 } from 'node:net';
+import type { Writable } from 'node:stream';
 import pg from 'pg';
+
+/** The delay before TCP repeats an unanswered SYN. It doubles each time (RFC 6298). */
+const FIRST_SYN_RETRY_DELAY_MS = 1_000;
 
 export interface TcpProxy {
   port: number;
+  /** Applies to new connections. */
+  setTarget(target: NetConnectOpts): void;
+  /** Counts every connection forwarded so far. */
+  getConnectionCount(): number;
   /** Closes every connection, and each new one at once. */
   cut(): void;
   /** Forwards nothing and closes nothing, like a path that drops every packet. */
   blackhole(): void;
-  /** Forwards new connections again. Those that were open during a blackhole stay dead. */
+  /** Forwards new connections again. Those that were open before a blackhole stay dead. */
   restore(): void;
   close(): Promise<void>;
 }
 
-export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
+/** Upstream is from the client to the target. */
+export type Direction = 'upstream' | 'downstream';
+
+export interface TcpProxyOptions {
+  port?: number;
+  /** Closes a connection that carries no data for this long. */
+  idleTimeoutMs?: number;
+  /** Returns the stream through which data reaches `destination`, for example with a delay. */
+  shapeWrites?: (destination: Socket, direction: Direction) => Writable;
+}
+
+export async function startTcpProxy(
+  initialTarget: NetConnectOpts,
+  { port = 0, idleTimeoutMs = 0, shapeWrites = (destination) => destination }: TcpProxyOptions = {},
+): Promise<TcpProxy> {
   const sockets = new Set<Socket>();
   const blackholedSockets = new WeakSet<Socket>();
   let mode: 'forward' | 'cut' | 'blackhole' = 'forward';
+  let target = initialTarget;
+  let connectionCount = 0;
 
   function trackSocket(socket: Socket) {
     sockets.add(socket.setNoDelay());
@@ -32,22 +56,31 @@ export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
     return socket;
   }
 
-  function forwardData(source: Socket, destination: Socket) {
-    source.pipe(destination);
+  function forwardData(source: Socket, destination: Socket, direction: Direction) {
+    const sink = source.pipe(shapeWrites(destination, direction));
     source.on('close', () => {
-      if (!blackholedSockets.has(source)) destination.destroySoon();
+      if (!blackholedSockets.has(source)) sink.end(() => destination.destroySoon());
     });
   }
 
-  const server = createServer({ allowHalfOpen: true }, (clientSocket) => {
-    trackSocket(clientSocket);
+  function handleConnection(clientSocket: Socket, synRetryDelayMs: number) {
     if (mode === 'cut') clientSocket.destroy();
-    if (mode !== 'forward') return;
+    if (clientSocket.destroyed) return;
+    if (mode === 'blackhole') {
+      setTimeout(handleConnection, synRetryDelayMs, clientSocket, synRetryDelayMs * 2).unref();
+      return;
+    }
+    connectionCount += 1;
+    clientSocket.setTimeout(idleTimeoutMs, () => clientSocket.destroy());
     const targetSocket = trackSocket(connect(target));
-    forwardData(clientSocket, targetSocket);
-    forwardData(targetSocket, clientSocket);
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+    forwardData(clientSocket, targetSocket, 'upstream');
+    forwardData(targetSocket, clientSocket, 'downstream');
+  }
+
+  const server = createServer({ allowHalfOpen: true }, (clientSocket) =>
+    handleConnection(trackSocket(clientSocket), FIRST_SYN_RETRY_DELAY_MS),
+  );
+  await once(server.listen(port, '127.0.0.1'), 'listening');
 
   function cut() {
     mode = 'cut';
@@ -56,6 +89,10 @@ export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
 
   return {
     port: (server.address() as AddressInfo).port,
+    setTarget: (newTarget) => {
+      target = newTarget;
+    },
+    getConnectionCount: () => connectionCount,
     cut,
     blackhole: () => {
       mode = 'blackhole';
