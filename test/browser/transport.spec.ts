@@ -1,31 +1,19 @@
-import { fileURLToPath } from 'node:url';
-import { context } from 'esbuild';
 import { createTestCaller } from '../support/test-caller.ts';
 import { registerTestDevice } from '../support/test-device.ts';
 import { TRANSPORT_CONTRACT } from '../transport/contract.ts';
 import type { Room } from '../transport/harness-page.ts';
 import { CALLER_TONE_HZ } from './support/audio.ts';
 import { expect, test as base } from './support/fixtures.ts';
+import { startHarnessHost } from './support/harness-host.ts';
 import type { Page } from '@playwright/test';
-
-const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 const test = base.extend<{ harness: Page; room: Room }>({
   harness: async ({ openPage }, use) => {
-    const bundler = await context({
-      entryPoints: {
-        harness: resolvePath('../transport/harness-page.ts'),
-        'frame-worker': resolvePath('../../apps/caller/media/frame-worker.ts'),
-      },
-      bundle: true,
-      outdir: 'dist',
-      write: false,
-    });
-    const { port } = await bundler.serve({ host: '127.0.0.1', port: 0 });
-    const page = await openPage(`http://127.0.0.1:${port}/`, CALLER_TONE_HZ);
+    const host = await startHarnessHost(new URL('../transport/harness-page.ts', import.meta.url));
+    const page = await openPage(host.url, CALLER_TONE_HZ);
     await page.addScriptTag({ url: '/harness.js' });
     await use(page);
-    await bundler.dispose();
+    await host.close();
   },
 
   room: async ({ server }, use) => {
