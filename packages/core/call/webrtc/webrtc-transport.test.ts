@@ -117,6 +117,15 @@ describe('negotiation', () => {
     expect(events.at(-1)).toEqual({ type: 'disconnected', reason: 'failed' });
   });
 
+  it('fails when the platform cannot create a peer connection', async () => {
+    const webRtc = createFakeWebRtc();
+    webRtc.platform.createPeerConnection.mockImplementation(() => {
+      throw new Error('Failed to initialize PeerConnection');
+    });
+    const { events } = await joinRoom('owner', webRtc);
+    expect(events.at(-1)).toEqual({ type: 'disconnected', reason: 'failed' });
+  });
+
   it('fails when the owner makes an offer', async () => {
     const { events, receiveSignal } = await joinRoom('caller');
     await receiveSignal({ type: 'offer', sdp: MINIMAL_SDP });

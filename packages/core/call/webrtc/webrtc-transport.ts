@@ -110,15 +110,21 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
   function connectMediaWhenReady(): void {
     if (isOver || peerSession || !sessionKeys || !relay) return;
     const frameKeys = sessionKeys.frames;
-    peerSession = startPeerSession({
-      role,
-      platform,
-      relay,
-      sendSignal: (signal) => signals.send(JSON.stringify(signal)),
-      prepareTransceiver: (transceiver) => audio.prepare(transceiver, frameKeys),
-      onConnectionStateChange: handleConnectionState,
-      onNegotiationFailure: () => disconnect('failed'),
-    });
+    try {
+      peerSession = startPeerSession({
+        role,
+        platform,
+        relay,
+        sendSignal: (signal) => signals.send(JSON.stringify(signal)),
+        prepareTransceiver: (transceiver) => audio.prepare(transceiver, frameKeys),
+        onConnectionStateChange: handleConnectionState,
+        onNegotiationFailure: () => disconnect('failed'),
+      });
+    } catch {
+      // An exception would stop the call machine short of `ended`, with the line still held.
+      disconnect('failed');
+      return;
+    }
     // This releases the signals that arrived before there was a peer connection to take them.
     signals.setSignalKeys(sessionKeys.signals);
   }
