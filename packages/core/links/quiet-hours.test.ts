@@ -118,4 +118,9 @@ describe('isValidTimezone', () => {
   it.each(['', 'Mars/Olympus', 'Berlin'])('refuses "%s"', (timezone) => {
     expect(isValidTimezone(timezone)).toBe(false);
   });
+
+  it('refuses a name with the Kelvin sign, whose lower case is a cached name', () => {
+    isValidTimezone('Europe/Kyiv');
+    expect(isValidTimezone('Europe/\u212Ayiv')).toBe(false);
+  });
 });

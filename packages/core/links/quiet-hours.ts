@@ -18,6 +18,8 @@ interface LocalTime {
 }
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+/** ASCII only: the lower case of U+212A is "k", so an invalid name could match a cached one. */
+const TIMEZONE_FORMAT = /^[\w/+:-]+$/;
 
 // Constructing a formatter is slow. Zone names are case-insensitive, so lower-case keys bound the cache.
 const formattersByTimezone = new Map<string, Intl.DateTimeFormat>();
@@ -41,6 +43,7 @@ function getFormatter(timezone: string): Intl.DateTimeFormat {
 
 /** Asks the formatter, because `Intl.supportedValuesOf` omits valid names such as Europe/Kyiv. */
 export function isValidTimezone(timezone: string): boolean {
+  if (!TIMEZONE_FORMAT.test(timezone)) return false;
   try {
     getFormatter(timezone);
     return true;
