@@ -188,9 +188,27 @@ describe('the relay registry', () => {
   test('fails a call with a missed record and no ring when no relay has capacity', async () => {
     await setCapacity(false);
     const { device, link, caller } = await setUpLink(server);
-    await expect(caller.ring(link.slug)).rejects.toThrow('service-unavailable');
+    expect(await caller.ring(link.slug)).toMatchObject({ result: 'refused', reason: 'failed' });
     expect(await device.takeRecords()).toMatchObject([{ outcome: 'missed' }]);
     expect(device.listRings()).toEqual([]);
+  });
+
+  test('takes a note for a call that no relay had capacity for', async () => {
+    await setCapacity(false);
+    const { device, link, caller } = await setUpLink(server);
+    const { followUpToken } = await caller.ring(link.slug);
+    await caller.request('follow-up/send-note', { token: followUpToken, note: 'at-door' });
+    expect(await device.takeRecords()).toMatchObject([{ note: 'at-door' }]);
+  });
+
+  test('withholds "Call me now" while no relay has capacity', async () => {
+    const { device, link, caller } = await setUpLink(server);
+    const { callId, followUpToken } = await caller.missCall(link.slug);
+    await setCapacity(false);
+    await caller.request('follow-up/poll', { token: followUpToken });
+    expect(await device.request('replies/get', { callId })).toMatchObject({
+      allowedReplies: ['on-my-way', 'try-later'],
+    });
   });
 
   test('moves both sides off the relay of an instance that falls silent, with the gate open', async ({

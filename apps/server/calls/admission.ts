@@ -15,7 +15,8 @@ export interface CallTarget extends ServerLink, PushRecipient {
   pendingRecordCount: number;
 }
 
-export type Admission = 'ring' | 'paused' | 'too-many-records' | 'quiet' | 'busy' | 'stale-device';
+export type Admission =
+  'ring' | 'paused' | 'too-many-records' | 'quiet' | 'busy' | 'stale-device' | 'no-relay';
 
 /** Returns undefined for an unknown, deleted or expired link. */
 export function findCallTarget(
@@ -44,12 +45,16 @@ export function getAttemptBucket(linkId: string, callerFingerprint: string): Rat
 }
 
 /** The steps that follow the check for an inactive link and the rate limit, in order. */
-export function decideAdmission({ clock, config }: ServerContext, target: CallTarget): Admission {
+export function decideAdmission(
+  { clock, config, relayRegistry }: ServerContext,
+  target: CallTarget,
+): Admission {
   const status = getLinkStatus(target, clock.now());
   if (status === 'paused') return 'paused';
   if (target.pendingRecordCount >= config.limits.maxPendingRecordsPerLink)
     return 'too-many-records';
   if (status === 'quiet') return 'quiet';
   if (target.isLineBusy) return 'busy';
-  return findPushTarget(target, 'ring') ? 'ring' : 'stale-device';
+  if (!findPushTarget(target, 'ring')) return 'stale-device';
+  return relayRegistry.pickRelay() ? 'ring' : 'no-relay';
 }

@@ -30,6 +30,7 @@ const REFUSALS = {
   quiet: { reason: 'unavailable', outcome: 'blockedDuringQuiet' },
   busy: { reason: 'busy', outcome: 'missed' },
   'stale-device': { reason: 'not-reachable', outcome: 'missed' },
+  'no-relay': { reason: 'failed', outcome: 'missed' },
 } as const;
 
 async function getCallTarget(context: ServerContext, slug: string): Promise<CallTarget> {
@@ -68,11 +69,7 @@ async function startRing(
 ): Promise<RingResponse | null> {
   const { database, config, relayRegistry, backgroundTasks } = context;
   const relay = relayRegistry.pickRelay();
-  if (!relay) {
-    await insertRefusedCall(database, attempt, { reason: 'failed', outcome: 'missed' });
-    throw new ApiError('service-unavailable');
-  }
-  if (!(await insertRingingCall(database, attempt, relay))) return null;
+  if (!relay || !(await insertRingingCall(database, attempt, relay))) return null;
 
   backgroundTasks.start('ring-push', () => sendRingPush(context, attempt, request));
   return {

@@ -79,6 +79,8 @@ export interface CreateLinkRequest {
   preset: Preset;
   lifetimeSec: number;
   quietHours: QuietHours;
+  /** For a link that the phone registers again because the server has lost it. Defaults to false. */
+  paused?: boolean;
 }
 
 export interface LinkChanges {
@@ -196,7 +198,7 @@ export type RingResponse =
   | ({ result: 'admitted'; followUpToken: string } & RoomTicket)
   | {
       result: 'refused';
-      reason: 'unavailable' | 'busy' | 'not-reachable';
+      reason: 'unavailable' | 'busy' | 'not-reachable' | 'failed';
       /** Null when the attempt left no record, as on a paused link. */
       followUpToken: string | null;
     };
