@@ -18,9 +18,11 @@ export interface Limits {
   /** Every message and protocol ping that a client sends counts as a signal. */
   signalsPerSocket: Rate;
   signalBytesPerSocket: Rate;
+  /** Counted per process, without `join`, `leave` and `ping`. Two windows must fit the bus's queue. */
+  signalsPerAddress: Rate;
   /** Counted per process. */
   maxSocketsPerAddress: number;
-  /** Counted per process. */
+  /** Counted per process, for API requests and separately for new sockets. */
   requestsPerAddress: Rate;
   /** Counted per process. */
   pageLoadsPerAddress: Rate;
@@ -42,6 +44,7 @@ export const DEFAULT_LIMITS: Limits = {
   maxSignalBytes: MAX_SOCKET_MESSAGE_BYTES,
   signalsPerSocket: { count: 250, windowSec: 5 },
   signalBytesPerSocket: { count: 256 * 1024, windowSec: 10 },
+  signalsPerAddress: { count: 2_000, windowSec: 5 },
   maxSocketsPerAddress: 500,
   requestsPerAddress: { count: 6_000, windowSec: MINUTE_SEC },
   pageLoadsPerAddress: { count: 600, windowSec: MINUTE_SEC },

@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { createClientAddress, postText } from '../support/api-request.ts';
 import { createTestCaller } from '../support/test-caller.ts';
 import { createTestDevice, registerTestDevice } from '../support/test-device.ts';
-import { openTestSocket } from '../support/test-socket.ts';
+import { joinRoom, openTestSocket } from '../support/test-socket.ts';
 import {
   addInstance,
   advanceAndRunJobs,
@@ -74,6 +74,37 @@ describe('per address', () => {
     await expect(openTestSocket(url, address)).rejects.toThrow('429');
     await socket.disconnect();
     await expect(openTestSocket(url, address)).resolves.toBeDefined();
+  });
+
+  test('sockets that are opened one after another are limited like requests', async () => {
+    const { url } = await addLimitedInstance({ requestsPerAddress: { count: 1, windowSec: 60 } });
+    const address = createClientAddress();
+    const socket = await openTestSocket(url, address);
+    await socket.disconnect();
+    await expect(openTestSocket(url, address)).rejects.toThrow('429');
+  });
+
+  describe('after its last permitted signal', () => {
+    async function reconnectAtSignalLimit() {
+      const instance = await addLimitedInstance({ signalsPerAddress: { count: 1, windowSec: 60 } });
+      const { caller, callerSocket, ownerSocket, ticket } = await setUpConnectedCall(instance);
+      callerSocket.send(createSignal(0));
+      await ownerSocket.takeMessage('signal');
+      return joinRoom(instance.url, ticket, caller.address);
+    }
+
+    test('a new socket gets no new budget', async () => {
+      const socket = await reconnectAtSignalLimit();
+      socket.send(createSignal(1));
+      socket.send({ type: 'leave', reason: 'hang-up' });
+      expect(await socket.closed).toEqual({ code: 1008, reason: 'rate-limited' });
+    });
+
+    test('a hang-up still arrives', async () => {
+      const socket = await reconnectAtSignalLimit();
+      socket.send({ type: 'leave', reason: 'hang-up' });
+      expect(await socket.waitForEnd()).toBe('hung-up');
+    });
   });
 
   test('a request past the limit is refused until the next window', async () => {

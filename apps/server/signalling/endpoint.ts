@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { parseClientMessage } from '@call-link/core/protocol/signalling-schemas.ts';
-import { SIGNALLING_PATH } from '@call-link/core/protocol/signalling.ts';
+import { SIGNALLING_PATH, type ClientMessage } from '@call-link/core/protocol/signalling.ts';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { ServerContext } from '../context.ts';
 import type { GetClientAddress } from '../http/client-address.ts';
@@ -14,6 +14,12 @@ import { startSession } from './session.ts';
 
 /** For clients to answer the closing handshake when the server stops. */
 const CLOSE_TIMEOUT_MS = 1_000;
+/** The messages that `signalsPerAddress` counts: each reaches every process, and may repeat. */
+const REPEATABLE_BUS_MESSAGES = new Set<ClientMessage['type']>([
+  'signal',
+  'accept',
+  'refresh-relay',
+]);
 
 export interface SignallingEndpoint {
   /** Refuses new sockets and closes the open ones, whose clients reconnect to another process. */
@@ -43,10 +49,12 @@ export function attachSignallingEndpoint(
   });
   const frameLimiter = createLocalRateLimiter({ rate: limits.signalsPerSocket, clock });
   const byteLimiter = createLocalRateLimiter({ rate: limits.signalBytesPerSocket, clock });
+  const addressSignalLimiter = createLocalRateLimiter({ rate: limits.signalsPerAddress, clock });
+  const upgradeLimiter = createLocalRateLimiter({ rate: limits.requestsPerAddress, clock });
   const socketCountsByAddress = new Map<string, number>();
   const connections = new Set<Connection>();
 
-  function handleSocket(socket: WebSocket): void {
+  function handleSocket(socket: WebSocket, address: string): void {
     const socketId = randomUUID();
     const connection = createConnection({ socket, clock });
     const session = startSession(context, rooms, connection);
@@ -58,14 +66,19 @@ export function attachSignallingEndpoint(
       if (refusal) connection.close('rate-limited');
     }
 
+    function admitMessage({ type }: ClientMessage): boolean {
+      return !REPEATABLE_BUS_MESSAGES.has(type) || addressSignalLimiter.consume(address) === null;
+    }
+
     socket.on('ping', countFrame);
     socket.on('pong', countFrame);
     socket.on('message', (data: Buffer, isBinary) => {
       countFrame(data);
       if (connection.isClosedByServer()) return;
       const message = isBinary ? null : parseClientMessage(data.toString());
-      if (message) session.receive(message);
-      else connection.close('invalid-message');
+      if (!message) connection.close('invalid-message');
+      else if (admitMessage(message)) session.receive(message);
+      else connection.close('rate-limited');
     });
     socket.on('close', () => {
       connections.delete(connection);
@@ -82,13 +95,14 @@ export function attachSignallingEndpoint(
 
   httpServer.on('upgrade', (request: IncomingMessage, stream: Duplex, head: Buffer) => {
     const address = getClientAddress(request);
-    if ((socketCountsByAddress.get(address) ?? 0) >= limits.maxSocketsPerAddress) {
+    const socketCount = socketCountsByAddress.get(address) ?? 0;
+    if (socketCount >= limits.maxSocketsPerAddress || upgradeLimiter.consume(address) !== null) {
       refuseUpgrade(stream, 429);
       return;
     }
     changeSocketCount(address, 1);
     stream.once('close', () => changeSocketCount(address, -1));
-    socketServer.handleUpgrade(request, stream, head, handleSocket);
+    socketServer.handleUpgrade(request, stream, head, (socket) => handleSocket(socket, address));
   });
 
   return {
