@@ -9,8 +9,9 @@ function createContentSecurityPolicy(publicUrl: string, { scripts, styles }: Inl
     `script-src 'self' ${scripts.join(' ')}`,
     `style-src ${styles.join(' ')}`,
     `connect-src 'self' ${socketOrigin}`,
-    // The call code carries the frame cipher's worker as a string.
-    'worker-src blob:',
+    // The call code carries the frame cipher's worker as a string. Safari 15.4 has no worker-src,
+    // and every other browser falls back to this directive.
+    'child-src blob:',
     // For the empty icon.
     'img-src data:',
     "base-uri 'none'",

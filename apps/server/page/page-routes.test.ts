@@ -161,6 +161,11 @@ describe('headers', () => {
     );
   });
 
+  it("allow the frame cipher's worker with a directive that Safari 15.4 knows", async () => {
+    const { headers } = await sendGet(LINK_PATH);
+    expect(headers['content-security-policy'].split('; ')).toContain('child-src blob:');
+  });
+
   it('mark an asset, which is named by its content, as immutable', async () => {
     const [url] = listAssetUrls(await sendGet(LINK_PATH));
     const { body, headers } = await sendGet(url);
