@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { connect } from 'node:net';
+import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createSelfSignedCertificate } from '../../../../test/support/self-signed-certificate.ts';
 import {
@@ -263,14 +264,24 @@ describe('a crashed worker', () => {
     channel.close();
   }
 
-  it('is logged, and makes the endpoint unhealthy', async () => {
-    const reports = [];
-    const logError = ({ err }) => reports.push([err.message, relay.listHealthyEndpoints()]);
+  it('makes the endpoint unhealthy', async () => {
+    let endpointsAtExit;
+    const logError = () => (endpointsAtExit = relay.listHealthyEndpoints());
     const relay = await startRelay({ logger: { error: logError } });
 
     crashWorker();
 
-    await expect.poll(() => reports).toEqual([['Injected crash', []]]);
+    await expect.poll(() => endpointsAtExit).toEqual([]);
+  });
+
+  it("is logged without the error's message, which can quote a client's address", async () => {
+    const logLines = [];
+    await startRelay({ logger: pino({}, { write: (line) => logLines.push(line) }) });
+
+    crashWorker();
+
+    await expect.poll(() => logLines.join()).toContain('crashing-relay-worker.js');
+    expect(logLines.join()).not.toContain('Injected crash');
   });
 
   it('restarts with a new id, the same ports and the latest certificate', async () => {

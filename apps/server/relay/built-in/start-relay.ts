@@ -2,6 +2,7 @@
 import { isIP } from 'node:net';
 import type { Logger } from 'pino';
 import type { Clock } from '../../clock.ts';
+import { describeError } from '../../monitoring/describe-error.ts';
 import type { Relay } from '../relay.ts';
 import { formatRelayUrls, type RelayPorts } from '../urls.ts';
 import { createRelaySecureContext, type RelayCertificate } from './certificate.ts';
@@ -73,7 +74,7 @@ export async function startBuiltInRelay(options: BuiltInRelayOptions): Promise<B
 
   function handleExit(error: Error): void {
     if (isClosed) return;
-    logger.error({ err: error }, 'The relay worker exited and will be restarted');
+    logger.error({ error: describeError(error) }, 'The relay worker exited and will be restarted');
     const delayMs = restartedAtMs + MIN_RESTART_INTERVAL_MS - performance.now();
     if (delayMs > 0) restartTimer = setTimeout(restartWorker, delayMs);
     else restartWorker();

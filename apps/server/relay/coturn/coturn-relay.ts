@@ -1,5 +1,6 @@
 /** A pool of coturn hosts. coturn has no control channel, so this only tracks their health. */
 import type { Logger } from 'pino';
+import { describeError } from '../../monitoring/describe-error.ts';
 import { EMPTY_RELAY_STATISTICS, type Relay, type RelayEndpoint } from '../relay.ts';
 import { formatRelayUrls, type RelayPorts } from '../urls.ts';
 import { probeStunServer } from './stun-probe.ts';
@@ -48,7 +49,10 @@ async function startHostMonitor(
     failureCount += 1;
     if (failureCount !== UNHEALTHY_FAILURE_COUNT) return;
     isHealthy = false;
-    logger.error({ relayId, err: error }, 'The coturn host does not answer STUN probes');
+    logger.error(
+      { relayId, error: describeError(error) },
+      'The coturn host does not answer STUN probes',
+    );
   }
 
   async function runProbe(): Promise<void> {
