@@ -135,6 +135,19 @@ const PICKER_PROPS = { accessibilityLabel: 'From', value: '22:00', disabled: fal
 const PICKED_TIME = new Date(2026, 0, 15, 7, 5);
 
 if (OS === 'ios') {
+  it('delays its suspension at launch, for a ring that was declined before it', () => {
+    loadAdapter('native-platform.ts').createNativePlatform({ crashReporter: {} });
+    expect(phone.features.state.suspensionDelaysMs).toEqual([10_000]);
+  });
+
+  it('delays its suspension when a call ends', () => {
+    loadAdapter('native-platform.ts').createNativePlatform({ crashReporter: {} });
+    phone.calls.receivePush({ caller: {} });
+    phone.features.state.suspensionDelaysMs = [];
+    phone.calls.pressEnd();
+    expect(phone.features.state.suspensionDelaysMs).toEqual([10_000]);
+  });
+
   it('saves no image when photo access is denied', async () => {
     phone.sharing.state.isPhotoAccessGranted = false;
     expect(await loadAdapter('sharing.ts').sharing.saveImage('')).toBe('denied');
@@ -189,7 +202,7 @@ if (OS === 'android') {
       jest.requireActual('react-native').AppRegistry,
       'registerHeadlessTask',
     );
-    loadAdapter('calls/call-task.ts').registerCallTask();
+    loadAdapter('native-platform.ts').createNativePlatform({});
     const runTask = Object.fromEntries(registerTask.mock.calls).CallTask();
     const onTaskEnd = jest.fn();
 

@@ -120,6 +120,7 @@ describe('push tokens', () => {
 
   it('a changed token is registered again', async () => {
     const app = phone.launchApp();
+    // Until its first sync has been answered, the app would read the new token without the event.
     await waitUntil(() => expect(app.network.requests).not.toEqual([]));
     if (OS === 'ios') phone.notifications.rotateVoipToken();
     else phone.notifications.rotatePushToken(OS);

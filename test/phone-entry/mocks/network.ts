@@ -11,6 +11,7 @@ export function createNetworkMock(
   origins: { public: string; loopback?: string },
 ) {
   const stateChanged = createNativeEvent<ExpoNetwork.NetworkState>();
+  /** The requests that the server has answered, with the pins in force when each was sent. */
   const requests: { path: string; body: string; pinning: SslPinning.PinningOptions | null }[] = [];
   let pinning: SslPinning.PinningOptions | null = null;
 
@@ -42,13 +43,14 @@ export function createNetworkMock(
     }
 
     send(body: string) {
-      requests.push({ path: this.path, body, pinning });
+      const request = { path: this.path, body, pinning };
       if (!origins.loopback) return;
       const options = { method: 'POST', headers: this.requestHeaders, agent: false };
       sendHttpRequest(origins.loopback + this.path, options, async (response) => {
         this.status = response.statusCode ?? 0;
         this.responseHeaders = response.headers;
         this.responseText = await text(response);
+        requests.push(request);
         if (!process.signal.aborted) this.onload();
       })
         .on('error', () => process.signal.aborted || this.onerror())

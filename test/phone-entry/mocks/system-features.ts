@@ -7,6 +7,7 @@ export function createSystemFeaturesMock() {
   const state = {
     /** `content` is the notification's text on Android, and the activity's props on iOS. */
     countdowns: new Map<string, { content: string; endsAt?: number }>(),
+    suspensionDelaysMs: [] as number[],
     isProximitySensorEnabled: false,
     canUseFullScreenIntent: true,
     hasOpenedFullScreenSettings: false,
@@ -15,6 +16,7 @@ export function createSystemFeaturesMock() {
   const nativeModule: SystemFeaturesModule = {
     getNoBackupDirectory: async () => '/no-backup',
     areLiveActivitiesEnabled: () => true,
+    delaySuspension: async (durationMs) => void state.suspensionDelaysMs.push(durationMs),
     canUseFullScreenIntent: () => state.canUseFullScreenIntent,
     openFullScreenIntentSettings: async () => {
       state.hasOpenedFullScreenSettings = true;
