@@ -108,7 +108,7 @@ export async function createServer({ relay, ...parts }: ServerParts): Promise<Li
     { name: 'sweep-tables', intervalMs: 60_000, run: () => sweepTables(context) },
   ]);
 
-  async function drain(): Promise<void> {
+  async function drainServer(): Promise<void> {
     await scheduler.stop();
     backgroundTasks.start('deregister-relay', () => relayRegistry.deregister());
     await Promise.all([signalling.close(), drainRequests(app)]);
@@ -123,6 +123,6 @@ export async function createServer({ relay, ...parts }: ServerParts): Promise<Li
       await scheduler.runNow();
       await backgroundTasks.waitUntilIdle();
     },
-    close: () => (closing ??= drain()),
+    close: () => (closing ??= drainServer()),
   };
 }

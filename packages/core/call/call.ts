@@ -74,7 +74,7 @@ export function startCall({
   const input = { ...parts, ringTimeoutMs, reconnectTimeoutMs };
   const actor = createActor(callMachine, { input }).start();
 
-  function send(event: CallEvent): void {
+  function sendEvent(event: CallEvent): void {
     // A tap can race with the end of the call, and XState warns about events to a finished actor.
     if (actor.getSnapshot().status === 'active') actor.send(event);
   }
@@ -86,9 +86,9 @@ export function startCall({
       const subscription = actor.subscribe((snapshot) => listener(getCallState(snapshot)));
       return () => subscription.unsubscribe();
     },
-    accept: () => send({ type: 'accept' }),
-    hangUp: () => send({ type: 'hang-up' }),
-    setMuted: (isMuted) => send({ type: 'set-muted', isMuted }),
-    abort: (reason) => send({ type: 'abort', reason }),
+    accept: () => sendEvent({ type: 'accept' }),
+    hangUp: () => sendEvent({ type: 'hang-up' }),
+    setMuted: (isMuted) => sendEvent({ type: 'set-muted', isMuted }),
+    abort: (reason) => sendEvent({ type: 'abort', reason }),
   };
 }

@@ -52,7 +52,7 @@ export function startPeerSession(options: PeerSessionOptions): PeerSession {
     },
   });
 
-  function enqueue(operation: () => Promise<void>): void {
+  function enqueueOperation(operation: () => Promise<void>): void {
     operations = operations
       .then(() => (isClosed ? undefined : operation()))
       .catch(() => {
@@ -113,7 +113,7 @@ export function startPeerSession(options: PeerSessionOptions): PeerSession {
   }
 
   if (role === 'caller') {
-    enqueue(async () => {
+    enqueueOperation(async () => {
       await prepareTransceiver(connection.addTransceiver('audio', { direction: 'sendrecv' }));
       await sendOffer();
     });
@@ -121,13 +121,13 @@ export function startPeerSession(options: PeerSessionOptions): PeerSession {
 
   return {
     receiveSignal: (body) =>
-      enqueue(() => {
+      enqueueOperation(() => {
         const signal = parsePeerSignal(body);
         if (signal.type === 'candidate') return receiveCandidate(signal.candidate);
         return signal.type === 'offer' ? receiveOffer(signal) : receiveAnswer(signal);
       }),
     updateRelay: (relay) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         connection.setConfiguration(createConfiguration(relay));
         if (isAwaitingAnswer) isRestartPending = true;
         else if (role === 'caller') await sendOffer();

@@ -56,15 +56,15 @@ export function createSignalChannel(options: SignalChannelOptions): SignalChanne
   let unacknowledgedSignals: Signal[] = [];
   const unverifiedSignals: Signal[] = [];
 
-  function transmit(signal: Signal): void {
+  function transmitSignal(signal: Signal): void {
     options.sendMessage({ type: 'signal', signal, receivedCount });
   }
 
-  function enqueue(body: string, mac: string | null): void {
+  function enqueueSignal(body: string, mac: string | null): void {
     const signal = { sequence: sentCount, body, mac };
     sentCount += 1;
     unacknowledgedSignals.push(signal);
-    transmit(signal);
+    transmitSignal(signal);
   }
 
   function receiveKeys(body: string): void {
@@ -93,16 +93,16 @@ export function createSignalChannel(options: SignalChannelOptions): SignalChanne
   }
 
   return {
-    sendKeys: (publicKeys) => enqueue(base64.encode(publicKeys), null),
+    sendKeys: (publicKeys) => enqueueSignal(base64.encode(publicKeys), null),
     setSignalKeys: (keys) => {
       signalKeys = keys;
       unverifiedSignals.splice(0).forEach(receiveAuthenticated);
     },
     send: (body) => {
       if (!signalKeys) throw new Error('send was called before setSignalKeys');
-      enqueue(body, computeMac(signalKeys.send, sentCount, body));
+      enqueueSignal(body, computeMac(signalKeys.send, sentCount, body));
     },
-    resend: () => unacknowledgedSignals.forEach(transmit),
+    resend: () => unacknowledgedSignals.forEach(transmitSignal),
     receive: (message) => {
       unacknowledgedSignals = unacknowledgedSignals.filter(
         ({ sequence }) => sequence >= message.receivedCount,

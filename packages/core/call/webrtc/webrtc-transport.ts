@@ -49,18 +49,18 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
   let relayRefreshTimer: ReturnType<typeof setInterval> | undefined;
   let leaveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const audio = createCallAudio(platform, disconnect);
+  const audio = createCallAudio(platform, endCall);
   const signals = createSignalChannel({
     sendMessage: (message) => {
       if (!isOver) socket?.send(message);
     },
-    onPeerKeys: (publicKeys) => emit({ type: 'peer-keys', publicKeys }),
+    onPeerKeys: (publicKeys) => emitEvent({ type: 'peer-keys', publicKeys }),
     onSignal: (body) => peerSession?.receiveSignal(body),
-    onVerificationFailure: () => disconnect('verification-failed'),
+    onVerificationFailure: () => endCall('verification-failed'),
   });
   const removeNetworkListener = options.addNetworkChangeListener(() => socket?.reconnect());
 
-  function emit(event: TransportEvent): void {
+  function emitEvent(event: TransportEvent): void {
     if (!isOver) emitter.emit(event);
   }
 
@@ -74,7 +74,7 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
     peerSession?.close();
   }
 
-  function disconnect(reason: CallEndReason): void {
+  function endCall(reason: CallEndReason): void {
     if (isOver) return;
     releaseMedia();
     emitter.emit({ type: 'disconnected', reason });
@@ -95,7 +95,7 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
       clearInterval(relayRefreshTimer);
       relayRefreshTimer = undefined;
       isStreamUp = true;
-      emit({ type: 'stream-added' });
+      emitEvent({ type: 'stream-added' });
       return;
     }
     // An ICE restart can go from `connected` to `connecting`, and stay there if the peer is gone.
@@ -104,7 +104,7 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
     relayRefreshTimer = setInterval(requestRelayRefresh, RELAY_REFRESH_INTERVAL_MS);
     if (isPathLost) requestRelayRefresh();
     isStreamUp = false;
-    emit({ type: 'stream-removed' });
+    emitEvent({ type: 'stream-removed' });
   }
 
   function connectMediaWhenReady(): void {
@@ -118,11 +118,11 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
         sendSignal: (signal) => signals.send(JSON.stringify(signal)),
         prepareTransceiver: (transceiver) => audio.prepare(transceiver, frameKeys),
         onConnectionStateChange: handleConnectionState,
-        onNegotiationFailure: () => disconnect('failed'),
+        onNegotiationFailure: () => endCall('failed'),
       });
     } catch {
       // An exception would stop the call machine short of `ended`, with the line still held.
-      disconnect('failed');
+      endCall('failed');
       return;
     }
     // This releases the signals that arrived before there was a peer connection to take them.
@@ -132,13 +132,13 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
   function handleStatus(status: RoomStatus): void {
     if (status.state === 'ended' && !(isLeaseExpired(status) && isStreamUp)) {
       closeSocket();
-      disconnect(status.reason);
+      endCall(status.reason);
     }
     if (!isInRoom) {
       isInRoom = true;
-      emit({ type: 'joined' });
+      emitEvent({ type: 'joined' });
     }
-    if (status.state === 'connected') emit({ type: 'accepted' });
+    if (status.state === 'connected') emitEvent({ type: 'accepted' });
   }
 
   function handleMessage(message: ServerMessage): void {
@@ -192,7 +192,7 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
         onConnectionLost: () => {
           if (!isInRoom) return;
           isInRoom = false;
-          emit({ type: 'interrupted' });
+          emitEvent({ type: 'interrupted' });
         },
       });
       startLeaveDelivery();
