@@ -74,9 +74,10 @@ test.describe('with 200 links and 5,000 records', () => {
           new Promise((resolve) => {
             const observer = new MutationObserver((mutations) => {
               observer.disconnect();
-              resolve([
-                ...new Set(mutations.map(({ target }) => target.parentElement.dataset.testid)),
-              ]);
+              const changes = mutations.map(
+                ({ type, target }) => `${type} in ${target.parentElement.dataset.testid}`,
+              );
+              resolve([...new Set(changes)]);
             });
             observer.observe(app, {
               subtree: true,
@@ -88,7 +89,7 @@ test.describe('with 200 links and 5,000 records', () => {
       );
 
     // The first changes are the list mounting its rows in batches.
-    await expect.poll(listNextChanges).toEqual(['countdown']);
-    expect(await listNextChanges()).toEqual(['countdown']);
+    await expect.poll(listNextChanges).toEqual(['characterData in countdown']);
+    expect(await listNextChanges()).toEqual(['characterData in countdown']);
   });
 });

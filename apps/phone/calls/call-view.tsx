@@ -1,4 +1,5 @@
 /** The in-call view of link calls and of Nearby Talk. */
+import { formatTimer } from '@call-link/core/call/format-timer.ts';
 import { getCallState, type Call, type CallState } from '@call-link/core/call/call.ts';
 import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual, useSelector } from '@xstate/react';
@@ -13,7 +14,6 @@ import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '../ui/app-text.tsx';
-import { formatTimer } from '../ui/format-time.ts';
 import { CALL_COLORS, DARK_COLORS, MIN_TARGET_SIZE, RADIUS, SPACING } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
 import { useAnnouncement } from '../ui/use-announcement.ts';

@@ -1,3 +1,4 @@
+import { formatTimer } from '@call-link/core/call/format-timer.ts';
 import { NOTE_TEXTS } from '@call-link/core/protocol/follow-up.ts';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
@@ -13,7 +14,7 @@ import type { ScreenProps } from '../navigation/routes.ts';
 import { ReplyPanel } from '../replies/reply-panel.tsx';
 import { Banner } from '../ui/banner.tsx';
 import { EmptyState } from '../ui/empty-state.tsx';
-import { formatDateTime, formatTimer } from '../ui/format-time.ts';
+import { formatDateTime } from '../ui/format-time.ts';
 import { Card, Group } from '../ui/group.tsx';
 import { PageHeading } from '../ui/page-heading.tsx';
 import { ActionRow, Row } from '../ui/row.tsx';

@@ -1,10 +1,11 @@
+import { formatTimer } from '@call-link/core/call/format-timer.ts';
 import { NOTE_TEXTS } from '@call-link/core/protocol/follow-up.ts';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { formatDateTime, formatTimer } from '../ui/format-time.ts';
+import { formatDateTime } from '../ui/format-time.ts';
 import { Group, GroupCell, GroupTitle } from '../ui/group.tsx';
 import { ActionRow, NavigationRow, Row } from '../ui/row.tsx';
 import { useServices } from '../ui/services-context.ts';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { formatCountdown, formatDuration, formatElapsedTime, formatTimer } from './format-time.ts';
+import { formatCountdown, formatDuration, formatElapsedTime } from './format-time.ts';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -25,10 +25,10 @@ describe('formatCountdown', () => {
   });
 });
 
-test('a timer parses back to the whole seconds of its duration', () => {
+test('a countdown of up to a day parses back to its whole seconds', () => {
   fc.assert(
-    fc.property(fc.nat(2 * DAY_MS), (durationMs) => {
-      const fields = formatTimer(durationMs).split(':').map(Number);
+    fc.property(fc.nat(DAY_MS), (durationMs) => {
+      const fields = formatCountdown(durationMs).split(':').map(Number);
       const totalSec = fields.reduce((total, field) => total * 60 + field);
       expect(totalSec).toBe(Math.floor(durationMs / 1000));
     }),

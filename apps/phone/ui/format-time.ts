@@ -1,32 +1,17 @@
 /** Durations and dates as the screens word them. */
+import { formatTimer } from '@call-link/core/call/format-timer.ts';
 import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '@call-link/core/links/lifetime.ts';
 
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-function splitDuration(totalSec: number): Record<'days' | 'hours' | 'minutes', number> {
-  return {
-    days: Math.floor(totalSec / DAY_SEC),
-    hours: Math.floor((totalSec % DAY_SEC) / HOUR_SEC),
-    minutes: Math.floor((totalSec % HOUR_SEC) / MINUTE_SEC),
-  };
-}
-
-/** Returns "0:07", "29:59" or "3:59:59". */
-export function formatTimer(durationMs: number): string {
-  const totalSec = Math.max(0, Math.floor(durationMs / 1000));
-  const hours = Math.floor(totalSec / HOUR_SEC);
-  const minutes = String(splitDuration(totalSec).minutes);
-  const seconds = String(totalSec % MINUTE_SEC).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
-}
-
 /** Returns a timer for up to 24 hours, and "29d 23h" for longer. */
 export function formatCountdown(remainingMs: number): string {
   const remainingSec = Math.floor(remainingMs / 1000);
   if (remainingSec <= DAY_SEC) return formatTimer(remainingMs);
-  const { days, hours } = splitDuration(remainingSec);
+  const days = Math.floor(remainingSec / DAY_SEC);
+  const hours = Math.floor((remainingSec % DAY_SEC) / HOUR_SEC);
   return `${days}d ${hours}h`;
 }
 

@@ -1,5 +1,5 @@
 /** The system's call UI: the ring, and the call in progress on a locked phone. */
-import { formatTimer } from '@call-link/phone/ui/format-time.ts';
+import { formatTimer } from '@call-link/core/call/format-timer.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Phone from 'lucide-react-native/icons/phone';

@@ -1,4 +1,4 @@
-import { formatTimer } from '@call-link/phone/ui/format-time.ts';
+import { formatTimer } from '@call-link/core/call/format-timer.ts';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { activityStore } from '../stand-ins/live-activities.ts';
