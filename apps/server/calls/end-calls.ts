@@ -1,7 +1,7 @@
 /** How a call ends, and which record and notice that leaves. */
 import type { UnansweredOutcome } from '@call-link/core/protocol/api.ts';
 import type { RoomEndReason } from '@call-link/core/protocol/signalling.ts';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context.ts';
 import type { Queries } from '../database/database.ts';
 import { SNAPSHOT_COLUMNS, toSnapshot, type CallSnapshot } from './call-snapshot.ts';
@@ -27,15 +27,38 @@ export interface EndRule {
   condition: RawBuilder<boolean>;
 }
 
-/** A conditional update: of several concurrent transitions, one gets the call's snapshot back. */
+/** Evaluates, for a row, to the value for the first of `rules` that the row meets. */
+function selectByRule<Value>(
+  rules: EndRule[],
+  getValue: (reason: RoomEndReason) => Expression<Value>,
+): RawBuilder<Value> {
+  const branches = rules.map(
+    ({ reason, condition }) => sql`when ${condition} then ${getValue(reason)}`,
+  );
+  return sql`case ${sql.join(branches, sql` `)} end`;
+}
+
+/** The owner knows of a call that they declined, so only its note is worth a notice. */
+function needsNotice(reason: RoomEndReason): RawBuilder<boolean> {
+  const outcome = OUTCOMES_BY_REASON[reason];
+  return outcome === 'declined' ? sql`note is not null` : sql.lit(outcome !== null);
+}
+
+export function meetsAnyRule(rules: EndRule[]): RawBuilder<boolean> {
+  const conditions = rules.map(({ condition }) => sql`(${condition})`);
+  return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+/**
+ * Ends each live call in `scope` by the first of `rules` that it meets. `scope` must match an index.
+ * Of several concurrent transitions, one gets the call's snapshot back.
+ */
 export async function storeCallEnd(
   queries: Queries,
-  { reason, condition }: EndRule,
+  scope: RawBuilder<boolean>,
+  rules: EndRule[],
   nowMs: number,
 ): Promise<CallSnapshot[]> {
-  const outcome = OUTCOMES_BY_REASON[reason];
-  // The owner knows of a call that they declined, so only its note is worth a notice.
-  const needsNotice = outcome === 'declined' ? sql`note is not null` : sql.lit(outcome !== null);
   const rows = await queries
     .updateTable('calls')
     .set({
@@ -44,15 +67,19 @@ export async function storeCallEnd(
       caller_key: null,
       relay: null,
       ended_at: nowMs,
-      end_reason: reason,
-      outcome,
-      is_record_pending: outcome !== null,
-      notice_due_at: sql`case when ${needsNotice} then ${nowMs}::bigint end`,
+      end_reason: selectByRule(rules, (reason) => sql.lit(reason)),
+      outcome: selectByRule(rules, (reason) => sql.lit(OUTCOMES_BY_REASON[reason])),
+      is_record_pending: selectByRule(rules, (reason) =>
+        sql.lit(OUTCOMES_BY_REASON[reason] !== null),
+      ),
+      notice_due_at: sql`case when ${selectByRule(rules, needsNotice)} then ${nowMs}::bigint end`,
     })
     // Locking in the order of ids keeps two processes that end the same calls from deadlocking.
+    // With `ended_at is null` here, the planner would search all live calls for a single id.
     .where(
       sql<boolean>`id = any(array(
-        select id from calls where ended_at is null and (${condition}) order by id for update
+        select id from calls where ${scope} and state <> 'ended' and ${meetsAnyRule(rules)}
+        order by id for update
       ))`,
     )
     .returning(SNAPSHOT_COLUMNS)
@@ -69,17 +96,21 @@ export function announceEndedCalls({ bus, metrics }: ServerContext, calls: CallS
 }
 
 /** Returns whether any call ended. */
-export async function endCalls(context: ServerContext, rule: EndRule): Promise<boolean> {
-  const endedCalls = await storeCallEnd(context.database, rule, context.clock.now());
+export async function endCalls(
+  context: ServerContext,
+  scope: RawBuilder<boolean>,
+  rules: EndRule[],
+): Promise<boolean> {
+  const endedCalls = await storeCallEnd(context.database, scope, rules, context.clock.now());
   announceEndedCalls(context, endedCalls);
   return endedCalls.length > 0;
 }
 
-/** Applies `rule` to one call, and returns whether it ended. */
+/** Applies `rules` to one call, and returns whether it ended. */
 export function endCall(
   context: ServerContext,
   callId: string,
-  { reason, condition }: EndRule,
+  ...rules: EndRule[]
 ): Promise<boolean> {
-  return endCalls(context, { reason, condition: sql`id = ${callId} and (${condition})` });
+  return endCalls(context, sql`id = ${callId}`, rules);
 }

@@ -1,8 +1,10 @@
 /** Ends the calls whose time is up: the ring, the link, the lease or the maximum duration. */
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context.ts';
-import { endCalls, type EndRule } from './end-calls.ts';
+import { endCalls, meetsAnyRule, type EndRule } from './end-calls.ts';
 import type { Leases } from './leases.ts';
+
+const IS_LIVE = sql<boolean>`ended_at is null`;
 
 /** A condition on a row of `calls`. */
 export function isLinkExpired(nowMs: number): RawBuilder<boolean> {
@@ -36,21 +38,20 @@ function listLeaseRules(nowMs: number): EndRule[] {
 export async function endOverdueCalls(context: ServerContext, leases: Leases): Promise<void> {
   const nowMs = context.clock.now();
   const rules = [...listDeadlineRules(nowMs), ...(leases.canExpire() ? listLeaseRules(nowMs) : [])];
-  const conditions = rules.map(({ condition }) => sql`(${condition})`);
   try {
     // Most runs find nothing, and cost this one read.
     const overdueCall = await context.database
       .selectFrom('calls')
       .select('id')
-      .where('ended_at', 'is', null)
-      .where(sql<boolean>`(${sql.join(conditions, sql` or `)})`)
+      .where(IS_LIVE)
+      .where(meetsAnyRule(rules))
       .limit(1)
       .executeTakeFirst();
     if (!overdueCall) return;
 
     // After a forward step of the clock, even the leases of active calls have run out.
     await leases.renew();
-    for (const rule of rules) await endCalls(context, rule);
+    await endCalls(context, IS_LIVE, rules);
   } catch (error) {
     leases.reportLostContact();
     throw error;

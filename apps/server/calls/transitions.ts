@@ -49,7 +49,7 @@ export async function acceptCall(
   bus.publish({ type: 'call-changed', call });
 }
 
-/** The first rule that matches applies. They follow the order of states, so one always does. */
+/** The first rule that matches applies. For a live call, one always does. */
 function listLeaveRules(role: Role, reason: LeaveReason, nowMs: number): EndRule[] {
   if (reason === 'hang-up') {
     return [
@@ -82,9 +82,8 @@ export async function leaveCall(
   role: Role,
   reason: LeaveReason,
 ): Promise<void> {
-  for (const rule of listLeaveRules(role, reason, context.clock.now())) {
-    if (await endCall(context, callId, rule)) return;
-  }
+  const rules = listLeaveRules(role, reason, context.clock.now());
+  if (await endCall(context, callId, ...rules)) return;
   const call = await finalizeCallEnd(context.database, callId);
   context.bus.publish({ type: 'call-changed', call });
 }

@@ -15,6 +15,22 @@ import { ApiError } from '../http/api-error.ts';
 /** Twice the accepted skew, so that a process with a fast clock sweeps no nonce too early. */
 const NONCE_RETENTION_MS = 2 * MAX_CLOCK_SKEW_MS;
 
+/** Selects a `DeviceRow`. A prepared `select *` fails once a migration has added a column. */
+const DEVICE_COLUMNS = [
+  'id',
+  'identity_public_key',
+  'platform',
+  'apns_environment',
+  'push_token',
+  'voip_token',
+  'is_push_token_stale',
+  'is_voip_token_stale',
+  'age_confirmed_at',
+  'created_at',
+  'registered_at',
+  'last_seen_at',
+] as const;
+
 /** The proven holder of a signing key. */
 export interface Signer {
   publicKey: string;
@@ -55,7 +71,7 @@ export async function authenticateRequest(
     )
     .selectFrom('new_nonce')
     .leftJoin('devices', (join) => join.on('devices.identity_public_key', '=', publicKey))
-    .selectAll('devices')
+    .select(DEVICE_COLUMNS)
     .$castTo<DeviceRow | { id: null }>()
     .executeTakeFirst();
   if (!row) throw new ApiError('replayed-request');

@@ -12,6 +12,9 @@ import type { Queries } from '../database/database.ts';
 import type { DeviceRow } from '../database/tables.ts';
 import { SERVER_LINK_COLUMNS } from '../links/read-links.ts';
 
+/** Not a parameter, with which a prepared plan could not use the partial index. */
+const IS_RECORD_PENDING = sql<boolean>`is_record_pending`;
+
 /** An acknowledgement of an older revision leaves the record pending: a note has arrived since. */
 async function acknowledgeRecords(
   queries: Queries,
@@ -24,7 +27,7 @@ async function acknowledgeRecords(
     .updateTable('calls')
     .set({ is_record_pending: false })
     .where('device_id', '=', deviceId)
-    .where('is_record_pending', '=', true)
+    .where(IS_RECORD_PENDING)
     .where(
       sql<boolean>`(id, revision) in (select * from unnest(${callIds}::uuid[], ${revisions}::int[]))`,
     )
@@ -45,7 +48,7 @@ function listPendingRecords(queries: Queries, deviceId: string): Promise<Unanswe
       'note',
     ])
     .where('device_id', '=', deviceId)
-    .where('is_record_pending', '=', true)
+    .where(IS_RECORD_PENDING)
     .orderBy('ended_at')
     .limit(SYNC_PAGE_SIZE)
     .$narrowType<{ endedAt: NotNull; outcome: NotNull }>()

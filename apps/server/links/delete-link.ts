@@ -1,5 +1,6 @@
 /** Deletes links, which ends their calls, and stores the Block of a report. */
 import type { DeleteLinkRequest, EmptyBody } from '@call-link/core/protocol/api.ts';
+import { sql } from 'kysely';
 import { createDeletedSnapshot, type CallSnapshot } from '../calls/call-snapshot.ts';
 import { announceEndedCalls } from '../calls/end-calls.ts';
 import type { ServerContext } from '../context.ts';
@@ -19,10 +20,13 @@ export async function deleteLockedLinks(
   if (linkIds.length === 0) return [];
   const calls = await transaction
     .deleteFrom('calls')
-    .where('link_id', 'in', linkIds)
+    .where(sql<boolean>`link_id = any(${linkIds})`)
     .returning(['id', 'state'])
     .execute();
-  await transaction.deleteFrom('links').where('id', 'in', linkIds).execute();
+  await transaction
+    .deleteFrom('links')
+    .where(sql<boolean>`id = any(${linkIds})`)
+    .execute();
   return calls.filter(({ state }) => state !== 'ended').map(({ id }) => createDeletedSnapshot(id));
 }
 

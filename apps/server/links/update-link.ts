@@ -1,6 +1,6 @@
 import type { RouteRequest, ServerLink } from '@call-link/core/protocol/api.ts';
 import { sql } from 'kysely';
-import { announceEndedCalls, storeCallEnd } from '../calls/end-calls.ts';
+import { announceEndedCalls, storeCallEnd, type EndRule } from '../calls/end-calls.ts';
 import type { ServerContext } from '../context.ts';
 import type { Queries } from '../database/database.ts';
 import type { DeviceRow } from '../database/tables.ts';
@@ -49,10 +49,10 @@ export async function updateLink(
   const result = await context.database.transaction().execute(async (transaction) => {
     const link = await storeChanges(transaction, device.id, request, nowMs);
     if (!request.paused) return { link, endedCalls: [] };
-    const condition = sql<boolean>`link_id = ${link.id} and state = 'ringing'`;
+    const rule: EndRule = { reason: 'unavailable', condition: sql`state = 'ringing'` };
     return {
       link,
-      endedCalls: await storeCallEnd(transaction, { reason: 'unavailable', condition }, nowMs),
+      endedCalls: await storeCallEnd(transaction, sql`link_id = ${link.id}`, [rule], nowMs),
     };
   });
   announceEndedCalls(context, result.endedCalls);
