@@ -4,8 +4,9 @@ import { dirname, join } from 'node:path';
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { SDP } from './mocks/webrtc-module.ts';
+import { PUBLIC_URL } from './support/link-server.ts';
 import { renderElement } from './support/owner.ts';
-import { createPhone, OS, type Phone } from './support/phone.ts';
+import { createPhone, OS, PINS, type Phone } from './support/phone.ts';
 
 let phone: Phone;
 let runtime: ReturnType<Phone['startRuntime']>;
@@ -84,6 +85,22 @@ it('reports a change of network, and not a repeat of the same state', async () =
   runtime.network.emitState({ isConnected: false, type: 'NONE' });
   await waitForNextTask();
   expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
+it('sends no request when pinning cannot be enabled', async () => {
+  runtime.network.pinningLibrary.initializeSslPinning = () =>
+    Promise.reject(new Error('Invalid pin'));
+  const client = loadAdapter('network/pinned-http-client.ts').createPinnedHttpClient({
+    url: PUBLIC_URL,
+    pins: PINS,
+  });
+  const sendRequest = jest.spyOn(XMLHttpRequest.prototype, 'send');
+  const onRejection = jest.fn();
+
+  client.post({ url: `${PUBLIC_URL}/`, headers: {}, body: '' }).catch(onRejection);
+  await waitForNextTask();
+  expect(sendRequest).not.toHaveBeenCalled();
+  expect(onRejection).toHaveBeenCalledWith(new Error('Invalid pin'));
 });
 
 it('refuses to open the database in a build without SQLCipher', async () => {

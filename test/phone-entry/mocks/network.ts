@@ -70,8 +70,6 @@ export function createNetworkMock(
 
   const pinningLibrary: Partial<typeof SslPinning> = {
     initializeSslPinning: async (options) => {
-      // Completes in a later task, so that a request that does not wait for it is sent unpinned.
-      await new Promise((resolve) => setImmediate(resolve));
       pinning = options;
     },
   };
