@@ -222,14 +222,14 @@ describe('expiry', () => {
     await expect(phone.services.links.extendLink(link.id)).rejects.toThrow('link-inactive');
   });
 
-  test('a sync shows a link that the server has lost as expired', async () => {
+  test('a sync shows a link that the operator has deleted as expired', async () => {
     const { phone, link } = await createPhoneWithLink();
     await server.database.deleteFrom('links').where('id', '=', link.id).execute();
     await phone.services.syncNow();
     expect(getStatus(phone, link)).toBe('expired');
   });
 
-  test('a refused edit shows a link that the server has lost as expired', async () => {
+  test('a refused edit shows a link that the operator has deleted as expired', async () => {
     const { phone, link } = await createPhoneWithLink();
     await server.database.deleteFrom('links').where('id', '=', link.id).execute();
     await expect(phone.services.links.setPaused(link.id, true)).rejects.toThrow('link-inactive');

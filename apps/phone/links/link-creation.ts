@@ -4,7 +4,7 @@
  * A failed attempt may have reached the server, so it is deleted there through the outbox, which
  * precedes the retry. That leaves one link whatever was lost, and whatever the owner edited between.
  */
-import { deriveLinkIdentity, deriveSlug, hashSlug } from '@call-link/core/crypto/link-identity.ts';
+import { deriveLinkIdentity, deriveSlug } from '@call-link/core/crypto/link-identity.ts';
 import { formatLinkUrl } from '@call-link/core/links/address.ts';
 import { DAY_SEC } from '@call-link/core/links/lifetime.ts';
 import { v4 as generateUuid } from 'uuid';
@@ -15,6 +15,7 @@ import type { DeviceStore } from '../device/device-store.ts';
 import type { SerialQueue } from '../state/serial-queue.ts';
 import type { Database } from '../storage/database.ts';
 import type { LinkDeletion } from './link-deletion.ts';
+import { registerLink } from './link-registration.ts';
 import { insertUnregisteredLink } from './link-repository.ts';
 import type { LinkStore } from './link-store.ts';
 import type { Link, NewLink } from './link.ts';
@@ -58,19 +59,12 @@ export function createLinkCreator(parts: LinkCreationParts): (values: NewLink) =
     };
   }
 
-  async function registerLink(values: NewLink): Promise<Link> {
+  async function createLink(values: NewLink): Promise<Link> {
     if (!deviceStore.store.getState().isAgeConfirmed) throw new ApiError('age-not-confirmed');
     const unregisteredLink = buildLink(values);
     await insertUnregisteredLink(database, unregisteredLink);
     try {
-      const serverLink = await api.sendRequest('links/create', {
-        linkId: unregisteredLink.id,
-        slugHash: hashSlug(unregisteredLink.slug),
-        name: values.name,
-        preset: values.preset,
-        lifetimeSec: values.lifetimeSec,
-        quietHours: values.quietHours,
-      });
+      const serverLink = await registerLink(api, unregisteredLink, values.lifetimeSec);
       const link = { ...unregisteredLink, ...serverLink };
       await linkStore.addRegisteredLink(link);
       return link;
@@ -86,7 +80,7 @@ export function createLinkCreator(parts: LinkCreationParts): (values: NewLink) =
     let creation = pendingCreations.get(valuesKey);
     if (!creation) {
       creation = serverQueue
-        .run(() => registerLink(values))
+        .run(() => createLink(values))
         .finally(() => pendingCreations.delete(valuesKey));
       pendingCreations.set(valuesKey, creation);
     }

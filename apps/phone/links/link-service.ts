@@ -7,12 +7,13 @@ import {
   type Preset,
 } from '@call-link/core/links/presets.ts';
 import type { QuietHours } from '@call-link/core/links/quiet-hours.ts';
-import type { LinkChanges } from '@call-link/core/protocol/api.ts';
+import type { LinkChanges, ServerLink } from '@call-link/core/protocol/api.ts';
 import { hasErrorId } from '../api/api-error.ts';
 import { createLinkCreator, type LinkCreationParts } from './link-creation.ts';
 import type { LinkDeletion } from './link-deletion.ts';
 import type { LinkFormValues } from './link-form.ts';
 import type { LinkList } from './link-list.ts';
+import { restoreLink } from './link-registration.ts';
 import type { Link, NewLink } from './link.ts';
 
 export interface LinkService
@@ -55,14 +56,24 @@ export function createLinkService(parts: LinkServiceParts): LinkService {
     };
   }
 
+  async function sendChanges(linkId: string, changes: LinkChanges): Promise<ServerLink> {
+    const request = { linkId, ...changes };
+    try {
+      return await api.sendRequest('links/update', request);
+    } catch (error) {
+      const isRestored = hasErrorId(error, 'link-inactive') && (await restoreLink(parts, linkId));
+      if (!isRestored) throw error;
+      return api.sendRequest('links/update', request);
+    }
+  }
+
   function updateOnServer(linkId: string, changes: LinkChanges): Promise<void> {
     return serverQueue.run(async () => {
       try {
-        await linkStore.updateLink(await api.sendRequest('links/update', { linkId, ...changes }));
+        await linkStore.updateLink(await sendChanges(linkId, changes));
       } catch (error) {
-        if (hasErrorId(error, 'link-inactive')) await linkStore.expireLink(linkId);
         // The server may have applied the change before its response was lost.
-        else void syncNow();
+        void syncNow();
         throw error;
       }
     });

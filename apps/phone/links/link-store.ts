@@ -21,9 +21,7 @@ export interface LinkStore extends Pick<LinkList, 'store' | 'getLink' | 'getLink
   addRegisteredLink: (link: Link) => Promise<void>;
   /** Ignores a link that has been deleted meanwhile. */
   updateLink: (update: LinkUpdate) => Promise<void>;
-  /** Marks a link that the server no longer has as expired, which keeps its history. */
-  expireLink: (linkId: string) => Promise<void>;
-  /** Adopts `serverLinks`, the device's complete list of unexpired links. */
+  /** Adopts the settings of `serverLinks`, which the server has listed as unexpired. */
   reconcileLinks: (serverLinks: readonly ServerLink[]) => Promise<void>;
   /** Erases the link and its records, and stores `outboxEntry` in the same transaction. */
   eraseLink: (linkId: string, outboxEntry: OutboxEntry) => Promise<void>;
@@ -67,33 +65,21 @@ export async function loadLinkStore(parts: LinkStoreParts): Promise<LinkStore> {
     if (clearCount === initialClearCount) list.putLinks(links);
   }
 
-  function toExpiredLink(link: Link): Link {
-    return { ...link, expiresAt: Math.min(link.expiresAt, clock.getServerTime()) };
-  }
-
-  function transformLink(linkId: string, transform: (link: Link) => Link): Promise<void> {
-    return writeQueue.run(async () => {
-      const link = list.getLink(linkId);
-      if (link) await saveLinks([transform(link)]);
-    });
+  async function updateLink(update: LinkUpdate): Promise<void> {
+    const link = list.getLink(update.id);
+    if (link) await saveLinks([{ ...link, ...update }]);
   }
 
   async function reconcileLinks(serverLinks: readonly ServerLink[]): Promise<void> {
-    const serverLinksById = new Map(serverLinks.map((link) => [link.id, link]));
-    const nowMs = clock.getServerTime();
-    const changedLinks: Link[] = [];
-    for (const link of list.store.getState().linksById.values()) {
-      const serverLink = serverLinksById.get(link.id);
-      if (serverLink && !hasSameServerFields(link, serverLink)) {
-        changedLinks.push({ ...link, ...serverLink });
-      } else if (!serverLink && link.expiresAt > nowMs) {
-        changedLinks.push(toExpiredLink(link));
-      }
-    }
+    const changedLinks = serverLinks.flatMap((serverLink) => {
+      const link = list.getLink(serverLink.id);
+      return link && !hasSameServerFields(link, serverLink) ? [{ ...link, ...serverLink }] : [];
+    });
     await saveLinks(changedLinks);
 
-    for (const link of list.store.getState().linksById.values()) {
-      if (serverLinksById.has(link.id)) list.confirmLink(link);
+    for (const { id } of serverLinks) {
+      const link = list.getLink(id);
+      if (link) list.confirmLink(link);
     }
   }
 
@@ -113,8 +99,7 @@ export async function loadLinkStore(parts: LinkStoreParts): Promise<LinkStore> {
     getLink: list.getLink,
     getLinkActor: list.getLinkActor,
     addRegisteredLink: (link) => saveLinks([link]),
-    updateLink: (update) => transformLink(update.id, (link) => ({ ...link, ...update })),
-    expireLink: (linkId) => transformLink(linkId, toExpiredLink),
+    updateLink: (update) => writeQueue.run(() => updateLink(update)),
     reconcileLinks: (serverLinks) => writeQueue.run(() => reconcileLinks(serverLinks)),
     eraseLink: (linkId, outboxEntry) => writeQueue.run(() => eraseLink(linkId, outboxEntry)),
     clearLinks: () => {

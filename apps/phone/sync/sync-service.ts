@@ -1,13 +1,12 @@
 /** Fetches the calls that the phone missed, and reconciles its links with the server's. */
 import type { RecordAcknowledgement, SyncResponse } from '@call-link/core/protocol/api.ts';
-import type { DeviceApi } from '../api/device-api.ts';
 import type { NetworkMonitor } from '../api/network.ts';
 import type { AppLifecycle } from '../device/app-lifecycle.ts';
 import type { DeviceStore } from '../device/device-store.ts';
 import type { PushTokenSource } from '../device/push-tokens.ts';
 import type { RecordStore } from '../history/record-store.ts';
 import type { LinkDeletion } from '../links/link-deletion.ts';
-import type { LinkStore } from '../links/link-store.ts';
+import { restoreLink, type LinkRestorationParts } from '../links/link-registration.ts';
 import type { ReportError } from '../monitoring/report-error.ts';
 import { createBackoffTimer } from '../state/backoff-timer.ts';
 import { coalesceRuns, type SerialQueue } from '../state/serial-queue.ts';
@@ -20,11 +19,9 @@ export interface SyncService {
   syncNow: () => Promise<void>;
 }
 
-interface SyncServiceParts {
-  api: DeviceApi;
+interface SyncServiceParts extends LinkRestorationParts {
   serverQueue: SerialQueue;
   deviceStore: DeviceStore;
-  linkStore: LinkStore;
   linkDeletion: LinkDeletion;
   recordStore: RecordStore;
   lifecycle: AppLifecycle;
@@ -44,12 +41,13 @@ export function createSyncService(parts: SyncServiceParts): SyncService {
     await linkStore.reconcileLinks(page.links);
     await recordStore.mergeServerCalls(page.calls);
 
-    const serverLinkIds = new Set([
-      ...page.links.map((link) => link.id),
-      ...page.calls.map((call) => call.linkId),
-    ]);
+    const liveLinkIds = new Set(page.links.map((link) => link.id));
+    const serverLinkIds = new Set([...liveLinkIds, ...page.calls.map((call) => call.linkId)]);
     for (const linkId of serverLinkIds) {
       if (!linkStore.getLink(linkId)) await linkDeletion.deleteUnknownLink(linkId);
+    }
+    for (const linkId of linkStore.store.getState().linkIds) {
+      if (!liveLinkIds.has(linkId)) await restoreLink(parts, linkId);
     }
     return page;
   }

@@ -69,7 +69,7 @@ export function createLink(
         preset: request.preset,
         created_at: nowMs,
         expires_at: expiresAt,
-        paused: false,
+        paused: request.paused ?? false,
         quiet_hours: request.quietHours,
         notice_due_at: getNextNoticeTime({ createdAt: nowMs, expiresAt }, nowMs),
       })

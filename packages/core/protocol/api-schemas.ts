@@ -64,6 +64,7 @@ export const REQUEST_SCHEMAS: { [Name in RouteName]: Joi.Schema<RouteRequest<Nam
     preset: Joi.valid(...PRESETS),
     lifetimeSec: lifetimeSchema,
     quietHours: quietHoursSchema,
+    paused: Joi.boolean().optional(),
   }),
   'links/update': Joi.object<RouteRequest<'links/update'>>({
     linkId: uuidSchema,
