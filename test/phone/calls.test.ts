@@ -11,6 +11,7 @@ import {
   readHistory,
   readServerRows,
   rejectOperation,
+  rejectRecordInsert,
   ringPhone,
   server,
   setUpServer,
@@ -263,6 +264,15 @@ describe('an accepted call', () => {
     await waitForHistory(phone, link, [{ outcome: 'answered', durationSec: 12, safetyCode }]);
   });
 
+  test('is recorded although its ring could not be stored', async () => {
+    const { phone, link } = await createPhoneWithLink();
+    phone.setInterceptor('sqlite.execute', rejectRecordInsert);
+    const { ownerCall } = await connectCall(phone, link);
+    phone.setInterceptor('sqlite.execute', null);
+    ownerCall.hangUp();
+    await waitForHistory(phone, link, [{ outcome: 'answered' }]);
+  });
+
   test("ends on both sides with the system's button", async () => {
     const { phone, link } = await createPhoneWithLink();
     const { callerCall } = await connectCall(phone, link);
@@ -357,6 +367,21 @@ describe('a crash', () => {
     await ringPhone(link);
     await restartOffline(phone);
     expect(await readHistory(phone, link)).toMatchObject([{ outcome: 'missed' }]);
+  });
+
+  test('during the call keeps the duration of the last periodic save', async () => {
+    const { phone, link } = await createPhoneWithLink();
+    const setIntervalSpy = vi.spyOn(globalThis, 'setInterval');
+    onTestFinished(() => setIntervalSpy.mockRestore());
+    const { ownerCall } = await connectCall(phone, link);
+    // Fake timers would also stop the server, which runs in this process.
+    const [saveRecord] = setIntervalSpy.mock.calls.find(([, intervalMs]) => intervalMs === 10_000);
+
+    vi.setSystemTime(ownerCall.getState().connectedAt + 20_000);
+    saveRecord();
+    vi.useRealTimers();
+    await restartOffline(phone);
+    expect(await readHistory(phone, link)).toMatchObject([{ durationSec: 20 }]);
   });
 
   test('during the call leaves an answered record that can be reported', async () => {

@@ -15,6 +15,7 @@ import {
   readHistory,
   readServerRows,
   rejectOperation,
+  rejectRecordInsert,
   requestRing,
   ringPhone,
   setUpServer,
@@ -155,6 +156,15 @@ describe('Report & block', () => {
     expect(await readServerRows('blocks', 'link_id', link.id)).toMatchObject([
       { reason: 'threat', caller_fingerprint },
     ]);
+  });
+
+  test('of a call whose record could not be stored still deletes the link', async () => {
+    const { phone, link } = await createPhoneWithLink();
+    phone.setInterceptor('sqlite.execute', rejectRecordInsert);
+    const { callerCall, ownerCall } = await connectCall(phone, link);
+    ownerCall.hangUp();
+    await phone.services.calls.reportAndBlock(callerCall.callId, 'threat');
+    expect(listLinks(phone)).toEqual([]);
   });
 
   test('from a record, works offline and across a restart', async () => {

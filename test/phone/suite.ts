@@ -129,6 +129,11 @@ export function rejectOperation() {
   return Promise.reject(new Error('Injected failure'));
 }
 
+/** An interceptor of `sqlite.execute`: only the insertion of a call record fails. */
+export function rejectRecordInsert(proceed, { parameters: [sql] }) {
+  return sql.startsWith('INSERT INTO call_records') ? rejectOperation() : proceed();
+}
+
 /** An interceptor: the operation runs, and its result is lost. */
 export async function dropResponse(proceed) {
   await proceed();

@@ -4,6 +4,7 @@ import type { ReportReason } from '@call-link/core/protocol/api.ts';
 import type { CallRingPush } from '@call-link/core/protocol/push.ts';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import type { CallRecord } from '../history/call-record.ts';
 import { readRecord } from '../history/record-repository.ts';
 import type { LinkDeletion } from '../links/link-deletion.ts';
 import type { LinkStore } from '../links/link-store.ts';
@@ -61,8 +62,11 @@ export function createCallService(parts: CallServiceParts): CallService {
     isSpeakerOn: false,
     failure: null,
   }));
+  /** Outlives its call, because the caller can hang up while the owner picks a report's reason. */
+  let latestCall: LinkCall | null = null;
 
-  function publishCall(ring: CallRingPush, linkCall: LinkCall): void {
+  function publishCall(linkCall: LinkCall): void {
+    const { ring } = linkCall;
     const state = linkCall.getState();
     if (state.status === 'ended') {
       store.setState({ currentCall: null, isSpeakerOn: false, failure: getFailure(state) });
@@ -103,10 +107,20 @@ export function createCallService(parts: CallServiceParts): CallService {
         releaseLine();
         void syncNow();
       }
-      publishCall(ring, linkCall);
+      publishCall(linkCall);
     });
-    publishCall(ring, linkCall);
+    latestCall = linkCall;
+    publishCall(linkCall);
     return linkCall;
+  }
+
+  async function findReportedCall(
+    callId: string,
+  ): Promise<Pick<CallRecord, 'linkId' | 'callerFingerprint'> | null> {
+    const record = await readRecord(database, callId);
+    if (record || latestCall?.ring.sessionId !== callId) return record;
+    // A storage error has left this call without a record.
+    return { linkId: latestCall.ring.linkId, callerFingerprint: latestCall.getCallerFingerprint() };
   }
 
   async function reportAndBlock(callId: string, reason: ReportReason): Promise<void> {
@@ -114,10 +128,10 @@ export function createCallService(parts: CallServiceParts): CallService {
     // The owner hears nothing more from this moment, however slow or broken the storage is.
     if (currentCall?.callId === callId) currentCall.call.hangUp();
 
-    const record = await readRecord(database, callId);
-    // No record means that its link has been deleted already, as by a second tap.
-    if (!record) return;
-    const { linkId, callerFingerprint } = record;
+    const reportedCall = await findReportedCall(callId);
+    // A second tap finds the link deleted already.
+    if (!reportedCall || !linkStore.getLink(reportedCall.linkId)) return;
+    const { linkId, callerFingerprint } = reportedCall;
     await linkDeletion.deleteLink(linkId, { reason, callerFingerprint });
   }
 

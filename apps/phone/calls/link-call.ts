@@ -20,8 +20,11 @@ const LATE_RING_TIMEOUT_MS = 3_000;
 const RECORD_SAVE_INTERVAL_MS = 10_000;
 
 export interface LinkCall extends RingHandler {
+  ring: CallRingPush;
   call: Call;
   getState: () => OwnerCallState;
+  /** Null until the server has answered the join request. */
+  getCallerFingerprint: () => string | null;
 }
 
 export interface LinkCallParts extends RecordWriterParts {
@@ -125,8 +128,10 @@ export function startLinkCall(
   });
 
   return {
+    ring,
     call: { ...call, hangUp },
     getState,
+    getCallerFingerprint: () => callerFingerprint,
     onAccept: () => {
       acceptCall().catch((error) => {
         reportError('call-accept-failed', error);

@@ -21,7 +21,9 @@ export function createRecordWriter(
 ): (state: OwnerCallState, callerFingerprint: string | null) => void {
   const { sessionId: id, linkId, deadline } = ring;
   const reportFailure = (error: unknown): void => reportError('record-write-failed', error);
-  const ringSaved = recordStore.saveRing({ id, linkId, startedAt: deadline - RING_TIMEOUT_MS });
+  const saveRing = (): Promise<boolean> =>
+    recordStore.saveRing({ id, linkId, startedAt: deadline - RING_TIMEOUT_MS });
+  let ringSaved = saveRing();
   ringSaved.catch(reportFailure);
   let lastProgress: CallProgress | null = null;
 
@@ -37,6 +39,8 @@ export function createRecordWriter(
   }
 
   async function saveProgress(progress: CallProgress): Promise<void> {
+    // Each save retries a failed insertion, without which it would have no row to update.
+    ringSaved = ringSaved.catch(saveRing);
     const isNewRecord = await ringSaved;
     // A push that repeats after a restart must not turn the stored outcome into `missed`.
     if (isNewRecord || progress.outcome === 'answered') await recordStore.saveProgress(progress);
