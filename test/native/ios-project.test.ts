@@ -15,8 +15,13 @@ beforeAll(async () => {
 });
 
 describe('Info.plist', () => {
-  it('allows VoIP pushes and call audio in the background, and nothing else', () => {
-    expect(info.UIBackgroundModes).toEqual(['voip', 'audio']);
+  it('allows VoIP pushes, audio and Bluetooth in the background, and nothing else', () => {
+    expect(info.UIBackgroundModes.toSorted()).toEqual([
+      'audio',
+      'bluetooth-central',
+      'bluetooth-peripheral',
+      'voip',
+    ]);
   });
 
   it('has a usage text for exactly the permissions that the app requests', () => {

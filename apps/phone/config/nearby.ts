@@ -18,6 +18,9 @@ const INFO_PLIST = {
     'Nearby Talk uses Bluetooth to find and talk to phones near you, without the internet.',
 };
 
+/** For a talk on a locked iPhone. The call library adds `audio`, which keeps the app running. */
+const BACKGROUND_MODES = ['bluetooth-central', 'bluetooth-peripheral'];
+
 const UP_TO_ANDROID_11 = { 'android:maxSdkVersion': '30' };
 const UP_TO_ANDROID_12 = { 'android:maxSdkVersion': '32' };
 const NEVER_FOR_LOCATION = { 'android:usesPermissionFlags': 'neverForLocation' };
@@ -38,7 +41,9 @@ const ANDROID_PERMISSIONS = {
 
 const withNearbyInfoPlist: ConfigPlugin = (config) =>
   withInfoPlist(config, (plistConfig) => {
-    Object.assign(plistConfig.modResults, INFO_PLIST);
+    const infoPlist = plistConfig.modResults;
+    const backgroundModes = new Set([...(infoPlist.UIBackgroundModes ?? []), ...BACKGROUND_MODES]);
+    Object.assign(infoPlist, INFO_PLIST, { UIBackgroundModes: [...backgroundModes] });
     return plistConfig;
   });
 

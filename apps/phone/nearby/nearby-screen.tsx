@@ -1,6 +1,6 @@
 /** The Nearby Talk screen: the phones nearby, then an invitation, then the in-call view. */
 import { getCallState } from '@call-link/core/call/call.ts';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useSelector } from '@xstate/react';
 import { useCallback, useLayoutEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -32,6 +32,8 @@ function TalkView({ talk }: { talk: Talk }): ReactNode {
 
 function LiveView({ talk }: { talk: Talk }): ReactNode {
   const navigation = useNavigation();
+  // Android's back gesture would close the screen, which hangs up.
+  usePreventRemove(true, () => {});
   useLayoutEffect(() => {
     navigation.setOptions({ headerShown: false, gestureEnabled: false });
     return () => navigation.setOptions({ headerShown: true, gestureEnabled: true });

@@ -1,8 +1,10 @@
 /**
  * Nearby Talk as its screen sees it. The radios run only while the screen is open, the app is in
- * the foreground and the permissions are granted, and each run uses a new peer id.
+ * the foreground and the permissions are granted, and each run uses a new peer id. On iOS, a
+ * connected talk keeps them running in the background until it ends.
  */
 import type { Unsubscribe } from '@call-link/core/call/transport.ts';
+import type { DevicePlatform } from '@call-link/core/protocol/api.ts';
 import { createStore } from 'zustand/vanilla';
 import type { Line } from '../calls/line.ts';
 import type { AppLifecycle } from '../device/app-lifecycle.ts';
@@ -48,6 +50,7 @@ export interface NearbyService {
 }
 
 interface NearbyServiceOptions {
+  os: DevicePlatform;
   platform: NearbyPlatform;
   permissions: PermissionService;
   lifecycle: AppLifecycle;
@@ -58,7 +61,7 @@ interface NearbyServiceOptions {
 }
 
 export function createNearbyService(options: NearbyServiceOptions): NearbyService {
-  const { platform, permissions, lifecycle, line, database, reportError } = options;
+  const { os, platform, permissions, lifecycle, line, database, reportError } = options;
   const store = createStore<NearbyState>(() => ({
     missingPermission: null,
     localPeer: null,
@@ -102,7 +105,10 @@ export function createNearbyService(options: NearbyServiceOptions): NearbyServic
           reportError('nearby-save-failed', error),
         );
       },
-      onTalkEnd: (talk) => store.setState({ talk: null, notice: getTalkNotice(talk) }),
+      onTalkEnd: (talk) => {
+        store.setState({ talk: null, notice: getTalkNotice(talk) });
+        if (!lifecycle.isForeground()) stopRadios();
+      },
     });
     running = { network, talks };
   }
@@ -119,6 +125,15 @@ export function createNearbyService(options: NearbyServiceOptions): NearbyServic
     store.setState({ localPeer: null, peers: [] });
   }
 
+  function isTalking(): boolean {
+    return store.getState().talk?.call.getState().hasTalked ?? false;
+  }
+
+  /** Without a foreground service, Android silences the microphone and stops the timers. */
+  function canRunInBackground(): boolean {
+    return os === 'ios' && isTalking();
+  }
+
   async function findMissingPermission(): Promise<RequiredPermission | null> {
     for (const name of REQUIRED_PERMISSIONS) {
       const status = await permissions.readStatus(name);
@@ -130,7 +145,8 @@ export function createNearbyService(options: NearbyServiceOptions): NearbyServic
   async function updateRadios(): Promise<void> {
     const missingPermission = await findMissingPermission();
     store.setState({ missingPermission });
-    if (isScreenOpen && lifecycle.isForeground() && !missingPermission) startRadios();
+    const canRun = lifecycle.isForeground() || canRunInBackground();
+    if (isScreenOpen && canRun && !missingPermission) startRadios();
     else stopRadios();
   }
 
@@ -150,7 +166,8 @@ export function createNearbyService(options: NearbyServiceOptions): NearbyServic
 
   function handleForegroundChange(isForeground: boolean): void {
     if (isForeground) return void updateRadios().catch(reportStartError);
-    const wasTalking = store.getState().talk?.call.getState().hasTalked;
+    if (canRunInBackground()) return;
+    const wasTalking = isTalking();
     stopRadios();
     if (wasTalking) store.setState({ notice: LEFT_APP_NOTICE });
   }

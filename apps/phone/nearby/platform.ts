@@ -60,6 +60,6 @@ export interface NearbyPlatform {
   /** Fastest first. */
   radios: Radio[];
   audio: NearbyAudio;
-  /** Stops the screen from locking by itself, which would end a talk. */
+  /** Stops the screen from locking by itself, which would stop the radios. */
   setKeepAwake(shouldKeepAwake: boolean): void;
 }

@@ -1,5 +1,6 @@
 /** The real Nearby Talk service of one phone, with switches for what its system would decide. */
 import { createEmitter } from '@call-link/core/call/emitter.ts';
+import type { DevicePlatform } from '@call-link/core/protocol/api.ts';
 import { createLine } from '@call-link/phone/calls/line.ts';
 import { createNearbyService } from '@call-link/phone/nearby/nearby-service.ts';
 import type { NearbyAudio, Radio } from '@call-link/phone/nearby/platform.ts';
@@ -11,6 +12,7 @@ export interface NearbyPhoneOptions<Audio> {
   nickname: string;
   radios: Radio[];
   audio: Audio;
+  os?: DevicePlatform;
   database?: SqlExecutor;
   permissionStatuses?: Partial<Record<PermissionName, PermissionStatus>>;
 }
@@ -19,6 +21,7 @@ export function createNearbyPhone<Audio extends NearbyAudio>({
   nickname,
   radios,
   audio,
+  os = 'ios',
   database = { execute: async () => [] },
   permissionStatuses = {},
 }: NearbyPhoneOptions<Audio>) {
@@ -44,6 +47,7 @@ export function createNearbyPhone<Audio extends NearbyAudio>({
     },
   });
   const service = createNearbyService({
+    os,
     platform: { radios, audio, setKeepAwake: (isOn) => (system.isKeptAwake = isOn) },
     permissions,
     lifecycle,

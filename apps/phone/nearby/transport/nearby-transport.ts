@@ -108,6 +108,7 @@ export function createNearbyTransport(options: NearbyTransportOptions): CallTran
   }
 
   function checkTimeouts(): void {
+    if (voice?.hasCaptureTimedOut()) emit({ type: 'disconnected', reason: 'microphone-failed' });
     const silenceMs = getMonotonicTimeMs() - lastHeardAtMs;
     if (silenceMs >= STREAM_TIMEOUT_MS) setStreamUp(false);
     // Once the call is connected, the call machine's reconnect timeout applies the same limit.

@@ -16,10 +16,14 @@ const FRAMES_PER_MESSAGE = 2;
 const MAX_CONCEALED_FRAMES = 10;
 /** How much the device's playback queue may hold beyond one capture chunk. */
 const MAX_PLAYBACK_SURPLUS_MS = 60;
+/** A microphone that a phone call has taken must not reopen by itself minutes later. */
+const CAPTURE_TIMEOUT_MS = 10_000;
 const SILENT_FRAME = new Int16Array(FRAME_SAMPLE_COUNT);
 
 export interface VoiceStream {
   receiveFrames(frames: Uint8Array[]): void;
+  /** Whether the open microphone has delivered no samples for `CAPTURE_TIMEOUT_MS`. */
+  hasCaptureTimedOut(): boolean;
   close(): void;
 }
 
@@ -41,6 +45,11 @@ export function startVoiceStream(options: VoiceStreamOptions): VoiceStream {
   let underrunFrameCount = MAX_CONCEALED_FRAMES;
   let toneFrameIndex = 0;
   let playbackEndsAtMs = 0;
+  let captureDeadlineMs = Infinity;
+
+  function extendCaptureDeadline(): void {
+    captureDeadlineMs = getMonotonicTimeMs() + CAPTURE_TIMEOUT_MS;
+  }
 
   function encodeFrame(samples: Int16Array): void {
     unsentFrames.push(codec.encode(options.isMuted() ? SILENT_FRAME : samples));
@@ -69,6 +78,7 @@ export function startVoiceStream(options: VoiceStreamOptions): VoiceStream {
   }
 
   function handleCapture(chunk: Int16Array): void {
+    extendCaptureDeadline();
     const chunkDurationMs = (1000 * chunk.length) / SAMPLE_RATE_HZ;
     let samples = new Int16Array(unencodedSamples.length + chunk.length);
     samples.set(unencodedSamples);
@@ -83,6 +93,7 @@ export function startVoiceStream(options: VoiceStreamOptions): VoiceStream {
   }
 
   options.audio.open(handleCapture).then((openedSession) => {
+    extendCaptureDeadline();
     if (isClosed) openedSession.close();
     else session = openedSession;
   }, options.onMicrophoneError);
@@ -91,6 +102,7 @@ export function startVoiceStream(options: VoiceStreamOptions): VoiceStream {
     receiveFrames: (frames) => {
       for (const frame of frames) jitterBuffer.push(codec.decode(frame));
     },
+    hasCaptureTimedOut: () => getMonotonicTimeMs() >= captureDeadlineMs,
     close: () => {
       isClosed = true;
       session?.close();
