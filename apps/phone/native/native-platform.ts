@@ -7,6 +7,7 @@ import type { LinkServerSettings } from '../config/build-settings.ts';
 import type { CrashReporter } from '../monitoring/crash-reporter.ts';
 import type { Platform } from '../platform.ts';
 import { appLifecycle } from './app-lifecycle.ts';
+import { reserveCallCleanupTime } from './calls/call-cleanup-time.ts';
 import { connectCallKitAudio } from './calls/callkit-audio.ts';
 import { registerCallTask } from './calls/call-task.ts';
 import { connectProximitySensor } from './calls/proximity-sensor.ts';
@@ -36,6 +37,7 @@ export function createNativePlatform({
 
   if (isIos) {
     connectCallKitAudio();
+    reserveCallCleanupTime();
   } else {
     registerCallTask();
     connectProximitySensor();

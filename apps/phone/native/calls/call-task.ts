@@ -5,7 +5,7 @@ import { AppRegistry } from 'react-native';
 /** The patched call library starts this task for each ring. */
 const TASK_NAME = 'CallTask';
 /** Time to deliver the hang-up and to store the record, after the system has removed the call. */
-const CLEANUP_DURATION_MS = 10_000;
+export const CLEANUP_DURATION_MS = 10_000;
 
 async function waitForCallEnd(): Promise<void> {
   let subscription: { remove(): void } | undefined;
