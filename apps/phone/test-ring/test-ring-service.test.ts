@@ -42,6 +42,17 @@ test('no ring and no server fails as server-unreachable', async () => {
   expect(service.store.getState()).toEqual({ status: 'failed', cause: 'server-unreachable' });
 });
 
+test('a poll that fails because the phone was locked is repeated', async () => {
+  const service = createService('sent');
+  await service.scheduleRing();
+  service.sendRequest.mockImplementationOnce(async () => {
+    vi.setSystemTime(Date.now() + 60_000);
+    throw new ApiError('network-error');
+  });
+  await vi.advanceTimersByTimeAsync(2_000);
+  expect(service.store.getState()).toEqual({ status: 'failed', cause: 'not-delivered' });
+});
+
 test('a refused request rejects and allows another try', async () => {
   const service = createService();
   service.sendRequest.mockRejectedValue(new ApiError('line-busy'));

@@ -71,10 +71,11 @@ export function createTestRingService(parts: TestRingServiceParts): TestRingServ
 
   async function pollStatus(testRingId: string, ringAt: number): Promise<void> {
     const waitingState = store.getState();
+    // Read before the request: locking the phone suspends a request, and its result is then stale.
+    const isOverdue = clock.getServerTime() >= ringAt + DELIVERY_TIMEOUT_MS;
     const serverStatus = await fetchStatus(testRingId);
     if (store.getState() !== waitingState) return;
 
-    const isOverdue = clock.getServerTime() >= ringAt + DELIVERY_TIMEOUT_MS;
     const cause = getFailureCause(serverStatus, isOverdue);
     if (!cause) {
       pollTimer = setTimeout(() => void pollStatus(testRingId, ringAt), POLL_INTERVAL_MS);
