@@ -16,7 +16,6 @@ import { createLinkService } from './links/link-service.ts';
 import { startActivityReconciler } from './live-activity/activity-reconciler.ts';
 import type { ReportError } from './monitoring/report-error.ts';
 import { createNearbyService } from './nearby/nearby-service.ts';
-import { startLocalNotices } from './notices/local-notices.ts';
 import { createNoticeService } from './notices/notice-service.ts';
 import { createPermissionService } from './onboarding/permission-service.ts';
 import type { Platform } from './platform.ts';
@@ -101,7 +100,7 @@ export function createServices(input: ServicesInput): Services {
       .catch((error) => reportError('clock-offset-write-failed', error));
   });
   startActivityReconciler({ ...parts, calls });
-  if (platform.localNotices) startLocalNotices(platform.localNotices, parts);
+  platform.localNotices?.startScheduling(parts);
 
   return {
     platform,

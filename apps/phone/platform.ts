@@ -8,7 +8,8 @@ import type { TimePicker } from './links/time-picker.ts';
 import type { LiveActivities } from './live-activity/live-activities.ts';
 import type { CrashReporter } from './monitoring/crash-reporter.ts';
 import type { NearbyPlatform } from './nearby/platform.ts';
-import type { LocalNoticeScheduler, Notifications } from './notices/notifications.ts';
+import type { LocalNotices } from './notices/local-notices.ts';
+import type { Notifications } from './notices/notifications.ts';
 import type { SystemPermissions } from './onboarding/permissions.ts';
 import type { Sharing } from './share/sharing.ts';
 import type { SecretStore } from './storage/secret-store.ts';
@@ -33,7 +34,7 @@ export interface Platform {
   webRtc: WebRtcPlatform;
   notifications: Notifications;
   /** Absent in production, where the server sends every notice. */
-  localNotices?: LocalNoticeScheduler;
+  localNotices?: LocalNotices;
   liveActivities: LiveActivities;
   sharing: Sharing;
   TimePicker: TimePicker;

@@ -4,12 +4,12 @@ import {
   REMINDER_CATEGORY,
   type Notice,
 } from '@call-link/core/protocol/push.ts';
-import type { LocalNoticeScheduler } from '@call-link/phone/notices/notifications.ts';
 import {
   cancelAllScheduledNotificationsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from 'expo-notifications';
+import type { LocalNoticeScheduler } from './local-notices.ts';
 
 async function scheduleNotice(notice: Notice, dueAt: number): Promise<void> {
   await scheduleNotificationAsync({

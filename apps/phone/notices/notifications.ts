@@ -1,5 +1,4 @@
 import type { Unsubscribe } from '@call-link/core/call/transport.ts';
-import type { Notice } from '@call-link/core/protocol/push.ts';
 
 export interface NotificationEvent {
   /** `extend` is the "Extend 30 days" action of a reminder. Like `opened`, it opens the app. */
@@ -15,10 +14,4 @@ export interface Notifications {
   /** Removes the delivered notices of one link, which hold its name. */
   dismissForLink(linkId: string): Promise<void>;
   dismissAll(): Promise<void>;
-}
-
-/** Schedules expiry notices on the phone itself, for a build whose server sends no notices. */
-export interface LocalNoticeScheduler {
-  /** Replaces all scheduled notices. `dueAt` is on the phone's clock. */
-  replaceSchedule(entries: { notice: Notice; dueAt: number }[]): Promise<void>;
 }

@@ -1,7 +1,9 @@
 /** A phone in Node: the app's real services on a stand-in `Platform`. It needs no test runner. */
 import { randomUUID } from 'node:crypto';
 import { createEmitter } from '@call-link/core/call/emitter.ts';
+import type { DevicePlatform } from '@call-link/core/protocol/api.ts';
 import type { Notice } from '@call-link/core/protocol/push.ts';
+import { createLocalNotices } from '@call-link/dev-device/local-notices.ts';
 import type { PushTokens } from '@call-link/phone/device/push-tokens.ts';
 import type { NotificationEvent } from '@call-link/phone/notices/notifications.ts';
 import type { PermissionStatuses } from '@call-link/phone/onboarding/permission-service.ts';
@@ -34,10 +36,17 @@ export function waitForServices(startup: Startup) {
   });
 }
 
+/** Android's one token carries both rings and notices. */
+function generateTokens(os: DevicePlatform): PushTokens {
+  return os === 'ios'
+    ? { pushToken: randomUUID(), voipToken: randomUUID(), apnsEnvironment: 'sandbox' }
+    : { pushToken: randomUUID(), voipToken: null, apnsEnvironment: null };
+}
+
 /** A push shows on the system's UI but does not launch the app, so a test controls that order. */
 export function createTestPhone(
   server: { url: string; push?: RecordingPushSender },
-  { hasLocalNotices = false } = {},
+  { hasLocalNotices = false, os = 'ios' as DevicePlatform } = {},
 ) {
   const lifecycleChanges = createEmitter<boolean>();
   const tokenChanges = createEmitter<void>();
@@ -56,11 +65,7 @@ export function createTestPhone(
     microphone: webRtc.microphone,
     /** A permission that has no entry is granted. */
     permissions: {} as PermissionStatuses,
-    tokens: {
-      pushToken: randomUUID(),
-      voipToken: randomUUID(),
-      apnsEnvironment: 'sandbox',
-    } as PushTokens,
+    tokens: generateTokens(os),
     reportedErrors: [] as Error[],
     scheduledNotices: [] as { notice: Notice; dueAt: number }[],
     /** Every operation so far, oldest first. */
@@ -108,7 +113,7 @@ export function createTestPhone(
   function createPlatform(appProcess: AppProcess, launchEvent?: NotificationEvent) {
     const { wrapEmitter, wrapMethods } = appProcess;
     const getPermission = (name: PermissionName) => phone.permissions[name] ?? 'granted';
-    const localNotices = wrapMethods('localNotices', {
+    const localNoticeScheduler = wrapMethods('localNotices', {
       replaceSchedule: (entries) => void (phone.scheduledNotices = entries),
     });
     // `sharing` and `TimePicker` are absent, because only screens use them.
@@ -116,7 +121,7 @@ export function createTestPhone(
       ...phone.storage.createPlatformParts(appProcess),
       ...phone.network.createPlatformParts(appProcess),
       ...phone.lockScreen.createPlatformParts(appProcess, launchEvent),
-      os: 'ios',
+      os,
       serverUrl: server.url,
       getTimezone: () => 'Europe/Berlin',
       lifecycle: { isForeground: () => isForeground, addListener: wrapEmitter(lifecycleChanges) },
@@ -124,7 +129,7 @@ export function createTestPhone(
         addChangeListener: wrapEmitter(tokenChanges),
         ...wrapMethods('pushTokens', {
           getTokens: () => ({ ...phone.tokens }),
-          renewTokens: () => phone.setTokens({ pushToken: randomUUID(), voipToken: randomUUID() }),
+          renewTokens: () => phone.setTokens(generateTokens(os)),
         }),
       },
       permissions: wrapMethods('permissions', {
@@ -137,7 +142,7 @@ export function createTestPhone(
         ...webRtc.platform,
         ...wrapMethods('webRtc', { openMicrophone: webRtc.platform.openMicrophone }),
       },
-      localNotices: hasLocalNotices ? localNotices : undefined,
+      localNotices: hasLocalNotices ? createLocalNotices(localNoticeScheduler) : undefined,
       crashReporter: { recordError: (error: Error) => void phone.reportedErrors.push(error) },
       nearby: { radios: [], setKeepAwake: () => {} },
     } as Platform;
