@@ -166,6 +166,27 @@ test('without RTCRtpScriptTransform, createEncodedStreams carries an encrypted c
   expect(caller.page.workers()).toEqual([]);
 });
 
+test('without RTCRtpScriptTransform, a call survives a network change', async ({
+  phone,
+  linkUrl,
+  openCaller,
+}) => {
+  const caller = await openCaller(linkUrl, { initScript: REMOVE_SCRIPT_TRANSFORM });
+  const getRemoteUfrag = () =>
+    caller.page.evaluate(
+      () => /a=ice-ufrag:.*/.exec(window.mediaProbe.peerConnections[0].remoteDescription.sdp)[0],
+    );
+  await caller.call();
+  await phone.accept();
+  await expectVoiceBothWays(phone, caller);
+  const firstUfrag = await getRemoteUfrag();
+
+  await caller.page.evaluate(() => window.dispatchEvent(new Event('online')));
+
+  await expect.poll(getRemoteUfrag).not.toBe(firstUfrag);
+  await expectVoiceBothWays(phone, caller);
+});
+
 test('"Tap to hear" brings the sound that the browser refused to play', async ({
   phone,
   ringingCaller: caller,

@@ -53,16 +53,16 @@ function createPlayback(
 ): Playback {
   const audio = new Audio();
 
-  function play(): void {
+  function playAudio(): void {
     audio.play().catch((error: unknown) => {
-      if (error instanceof DOMException && error.name === 'NotAllowedError') onBlocked(play);
+      if (error instanceof DOMException && error.name === 'NotAllowedError') onBlocked(playAudio);
     });
   }
 
   return {
     start: () => {
       audio.srcObject = new MediaStream([track]);
-      play();
+      playAudio();
     },
     close: () => {
       audio.srcObject = null;
@@ -85,7 +85,19 @@ export function createBrowserWebRtc(
       connection.onconnectionstatechange = () => {
         handlers.onConnectionStateChange(connection.connectionState);
       };
-      return connection;
+      return {
+        addTransceiver: (kind, init) => connection.addTransceiver(kind, init),
+        getTransceivers: () => connection.getTransceivers(),
+        createOffer: (offerOptions) => connection.createOffer(offerOptions),
+        createAnswer: () => connection.createAnswer(),
+        setLocalDescription: (description) => connection.setLocalDescription(description),
+        setRemoteDescription: (description) => connection.setRemoteDescription(description),
+        addIceCandidate: (candidate) => connection.addIceCandidate(candidate),
+        // Chromium throws unless `encodedInsertableStreams` has the value that the constructor got.
+        setConfiguration: (newConfiguration) =>
+          connection.setConfiguration({ ...newConfiguration, ...transformConfiguration }),
+        close: () => connection.close(),
+      };
     },
 
     enableFrameCipher: ({ sender, receiver }, frameKeys, onDecryptionChange) => {
