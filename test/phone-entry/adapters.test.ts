@@ -157,11 +157,12 @@ if (OS === 'ios') {
     expect(phone.features.state.suspensionDelaysMs).toEqual([10_000]);
   });
 
-  it('delays its suspension when a call ends', () => {
+  it('delays its suspension when a call ends', async () => {
     loadAdapter('native-platform.ts').createNativePlatform({ crashReporter: {} });
     phone.calls.receivePush({ caller: {} });
     phone.features.state.suspensionDelaysMs = [];
     phone.calls.pressEnd();
+    await waitForNextTask();
     expect(phone.features.state.suspensionDelaysMs).toEqual([10_000]);
   });
 
