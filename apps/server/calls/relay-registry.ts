@@ -8,8 +8,8 @@ import { createDatabase } from '../database/database.ts';
 import type { RelayRow } from '../database/tables.ts';
 import type { Relay, RelayEndpoint } from '../relay/relay.ts';
 
-export const RELAY_HEARTBEAT_INTERVAL_MS = 500;
-const HEARTBEAT_TIMEOUT_MS = 1_500;
+export const RELAY_HEARTBEAT_INTERVAL_MS = 400;
+const HEARTBEAT_TIMEOUT_MS = 1_200;
 
 export interface RelayRegistry {
   /** Advertises this process's relays, reads the others and removes the dead. */

@@ -7,4 +7,4 @@ export const JOIN_TIMEOUT_MS = 15_000;
 export const RECONNECT_TIMEOUT_MS = 20_000;
 export const MAX_CALL_DURATION_MS = 4 * 60 * 60_000;
 /** A client sends `ping` after this long without a message from the server. */
-export const PING_INTERVAL_MS = 1_500;
+export const PING_INTERVAL_MS = 1_250;

@@ -20,9 +20,9 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 describe('the room socket', () => {
-  it('pings after 1.5 seconds without a message', () => {
+  it('pings after 1.25 seconds without a message', () => {
     const { sockets } = openConnectedSocket();
-    vi.advanceTimersByTime(1_500);
+    vi.advanceTimersByTime(1_250);
     expect(sockets[0].sentMessages).toEqual([{ type: 'ping' }]);
   });
 
@@ -36,7 +36,7 @@ describe('the room socket', () => {
 
   it('switches to a standby connection that opens while a pong is overdue', () => {
     const { roomSocket, sockets, onOpen } = openConnectedSocket();
-    vi.advanceTimersByTime(2_250);
+    vi.advanceTimersByTime(1_750);
     sockets[1].onOpen();
     roomSocket.send({ type: 'accept' });
     expect(sockets[0].close).toHaveBeenCalledOnce();

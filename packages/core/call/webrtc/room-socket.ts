@@ -10,7 +10,7 @@ const REOPEN_TIMEOUT_MS = 4_000;
  * When a pong is this late, a standby connection races it. A dead connection is thus replaced
  * early, as after a network change that nothing reported, and one that is only slow is kept.
  */
-const STANDBY_DELAY_MS = 750;
+const STANDBY_DELAY_MS = 500;
 const PONG_TIMEOUT_MS = 3_000;
 const FIRST_RETRY_DELAY_MS = 50;
 const RETRY_DELAY_MS = 500;
