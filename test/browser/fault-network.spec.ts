@@ -73,6 +73,7 @@ test('a call connects over TCP when UDP is blocked', async ({ paths, phone, call
   await phone.accept();
 
   await expectVoiceBothWays(phone, caller);
+  expect(paths.caller.relayTcp.getConnectionCount()).toBeGreaterThan(0);
 });
 
 test('an unreachable relay gives "Call failed, try again" after 15 seconds, and a missed call', async ({

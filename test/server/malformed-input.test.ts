@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { errorResponseSchema, REQUEST_SCHEMAS } from '@call-link/core/protocol/api-schemas.ts';
 import { API_PREFIX } from '@call-link/core/protocol/api.ts';
 import fc from 'fast-check';
 import { afterEach, expect, test } from 'vitest';
+import { createRequestBodies, mutateText } from '../support/request-arbitraries.ts';
 import { registerTestDevice } from '../support/test-device.ts';
 import { openTestSocket } from '../support/test-socket.ts';
 import { createSignal, setUpConnectedCall, setUpLink, startFileServer } from './scenarios.ts';
@@ -10,50 +10,6 @@ import { createSignal, setUpConnectedCall, setUpLink, startFileServer } from './
 const server = await startFileServer({
   limits: { requestsPerAddress: { count: Infinity, windowSec: 60 } },
 });
-
-const hostileValue = fc.oneof(
-  fc.jsonValue({ maxDepth: 2 }),
-  fc.string({ unit: 'binary' }),
-  fc.constantFrom(
-    undefined,
-    '',
-    '\0',
-    'a\0b',
-    '\ud800',
-    "'; --",
-    '.',
-    '__proto__',
-    -1,
-    0.5,
-    2 ** 31,
-    1e300,
-    'x'.repeat(600),
-    randomUUID(),
-  ),
-);
-
-/** `validValue` with one field at any depth replaced, removed or added. */
-function mutateValue(validValue: unknown): fc.Arbitrary<unknown> {
-  if (Array.isArray(validValue))
-    return fc.oneof(hostileValue, fc.tuple(mutateValue(validValue[0])));
-  if (typeof validValue !== 'object' || validValue === null) return hostileValue;
-  const entries = [...Object.entries(validValue), ['__proto__', null], ['extra', null]];
-  return fc.oneof(
-    hostileValue,
-    ...entries.map(([key, field]) =>
-      mutateValue(field).map((value) => ({ ...validValue, [key]: value })),
-    ),
-  );
-}
-
-function mutateText(validValue: unknown) {
-  const validText = JSON.stringify(validValue);
-  return fc.oneof(
-    { weight: 8, arbitrary: mutateValue(validValue).map((value) => JSON.stringify(value) ?? '') },
-    fc.nat(validText.length - 1).map((length) => validText.slice(0, length)),
-    fc.oneof(fc.string({ unit: 'binary' }), fc.constant('['.repeat(3_000) + ']'.repeat(3_000))),
-  );
-}
 
 async function expectOrderlyResponse(request: object) {
   const response = await server.app.inject({ method: 'POST', ...request });
@@ -66,39 +22,15 @@ async function expectOrderlyResponse(request: object) {
 async function createValidBodies() {
   const { device, link, caller } = await setUpLink(server);
   const { callId, followUpToken: token } = await caller.missCall(link.slug);
-  const { pushToken, voipToken } = device;
-  const bodies = {
-    'device/register': {
-      platform: 'ios',
-      pushToken,
-      voipToken,
-      apnsEnvironment: 'sandbox',
-      ageConfirmed: true,
-    },
-    'device/delete': {},
-    'device/sync': { acknowledged: [{ callId, revision: 0 }] },
-    'test-ring/schedule': {},
-    'test-ring/get': { testRingId: randomUUID() },
-    'links/create': device.prepareLink().createRequest,
-    'links/update': {
-      linkId: link.id,
-      paused: false,
-      lifetimeSec: 900,
-      quietHours: link.quietHours,
-    },
-    'links/delete': {
-      linkId: link.id,
-      slugHash: link.slugHash,
-      report: { reason: 'spam', callerFingerprint: 'a' },
-    },
-    'calls/join': { callId },
-    'replies/get': { callId },
-    'replies/send': { callId, reply: 'on-my-way' },
-    'calls/ring': { slug: link.slug, ...caller.keys },
-    'follow-up/send-note': { token, note: 'at-door' },
-    'follow-up/poll': { token },
-    'follow-up/leave': { token },
-  };
+  const { createRequest } = device.prepareLink();
+  const bodies = createRequestBodies({
+    device,
+    link,
+    createRequest,
+    callId,
+    token,
+    keys: caller.keys,
+  });
   return { device, bodies };
 }
 

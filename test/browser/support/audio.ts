@@ -9,7 +9,7 @@ export const PHONE_TONES_HZ = [750, 1700, 2300];
 export const MEDIA_PROBE_PATH = fileURLToPath(new URL('media-probe.js', import.meta.url));
 
 /** A tone arrives at about -20 dB. */
-const AUDIBLE_LEVEL_DB = -35;
+export const AUDIBLE_LEVEL_DB = -35;
 export const SILENT_LEVEL_DB = -55;
 
 /** One side of a call: a page whose microphone carries `toneHz`. */

@@ -1,10 +1,12 @@
 /** One page's network: proxies in front of its signalling socket and its relay, which a test breaks. */
+import { fileURLToPath } from 'node:url';
 import { SIGNALLING_PATH } from '@call-link/core/protocol/signalling.ts';
 import type { Page } from '@playwright/test';
 import { startTcpProxy } from '../../support/tcp-proxy.ts';
 import { startUdpProxy } from '../../support/udp-proxy.ts';
 
 const HOST = '127.0.0.1';
+const REDIRECT_SCRIPT_PATH = fileURLToPath(new URL('redirect-urls.js', import.meta.url));
 
 export interface NetworkPathOptions {
   serverUrl: string;
@@ -14,32 +16,6 @@ export interface NetworkPathOptions {
 }
 
 export type NetworkPath = Awaited<ReturnType<typeof startNetworkPath>>;
-
-/** Runs in the page: replaces each URL of a WebSocket or an ICE server that is in `proxyUrls`. */
-function redirectUrls(proxyUrls: Record<string, string>) {
-  const redirectUrl = (url) => proxyUrls[url] ?? url;
-  const redirectIceServers = (configuration) => ({
-    ...configuration,
-    iceServers: configuration.iceServers.map((server) => ({
-      ...server,
-      urls: server.urls.map(redirectUrl),
-    })),
-  });
-
-  window.WebSocket = class extends WebSocket {
-    constructor(url) {
-      super(redirectUrl(url));
-    }
-  };
-  window.RTCPeerConnection = class extends RTCPeerConnection {
-    constructor(configuration) {
-      super(redirectIceServers(configuration));
-    }
-    setConfiguration(configuration) {
-      super.setConfiguration(redirectIceServers(configuration));
-    }
-  };
-}
 
 function getServerAddress(serverUrl: string) {
   return { host: HOST, port: Number(new URL(serverUrl).port) };
@@ -84,7 +60,10 @@ export async function startNetworkPath({
     pageOptions: {
       // The caller page's policy allows sockets to its own port only.
       contextOptions: { bypassCSP: true },
-      preparePage: (page: Page) => page.addInitScript(redirectUrls, proxyUrls),
+      preparePage: async (page: Page) => {
+        await page.addInitScript(`window.proxyUrls = ${JSON.stringify(proxyUrls)};`);
+        await page.addInitScript({ path: REDIRECT_SCRIPT_PATH });
+      },
     },
     blackhole,
     restore,
