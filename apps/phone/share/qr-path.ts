@@ -4,7 +4,7 @@ import { encode } from 'uqr';
 const QUIET_ZONE_MODULE_COUNT = 4;
 
 /** A QR code as one SVG path, in a square view box with one unit per module. */
-export interface QrPath {
+interface QrPath {
   moduleCount: number;
   pathData: string;
 }
