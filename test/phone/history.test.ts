@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { SYNC_PAGE_SIZE } from '@call-link/core/protocol/api.ts';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestCaller } from '../support/test-caller.ts';
 import {
@@ -12,6 +13,7 @@ import {
   readHistory,
   readServerRows,
   rejectOperation,
+  requestRing,
   ringPhone,
   server,
   setUpServer,
@@ -60,6 +62,17 @@ describe('sync', () => {
     phone.operations = [];
     await trigger(phone, link);
     await expect.poll(() => phone.listOperations('http device/sync')).not.toEqual([]);
+  });
+
+  test('a backlog of more than one page arrives in one sync', async () => {
+    const { phone, link } = await createPhoneWithLink();
+    phone.setForeground(false);
+    await connectCall(phone, link);
+    const busyCallCount = SYNC_PAGE_SIZE + 1;
+    for (let index = 0; index < busyCallCount; index += 1) await requestRing(link);
+
+    await phone.services.syncNow();
+    expect(getMissedCount(phone, link)).toBe(busyCallCount);
   });
 
   test('a call whose acknowledgement was lost is still stored once', async () => {
