@@ -12,9 +12,6 @@ import type { Queries } from '../database/database.ts';
 import type { DeviceRow } from '../database/tables.ts';
 import { SERVER_LINK_COLUMNS } from '../links/read-links.ts';
 
-/** Not a parameter, with which a prepared plan could not use the partial index. */
-const IS_RECORD_PENDING = sql<boolean>`is_record_pending`;
-
 /** An acknowledgement of an older revision leaves the record pending: a note has arrived since. */
 async function acknowledgeRecords(
   queries: Queries,
@@ -27,13 +24,15 @@ async function acknowledgeRecords(
     .updateTable('calls')
     .set({ is_record_pending: false })
     .where('device_id', '=', deviceId)
-    .where(IS_RECORD_PENDING)
+    // Without this, the planner may compare each of the device's records with each acknowledgement.
+    .where(sql<boolean>`id = any(${callIds})`)
     .where(
       sql<boolean>`(id, revision) in (select * from unnest(${callIds}::uuid[], ${revisions}::int[]))`,
     )
     .execute();
 }
 
+/** The flag is not compared with a parameter, which would rule out the partial index. */
 function listPendingRecords(queries: Queries, deviceId: string): Promise<UnansweredCall[]> {
   return queries
     .selectFrom('calls')
@@ -48,7 +47,7 @@ function listPendingRecords(queries: Queries, deviceId: string): Promise<Unanswe
       'note',
     ])
     .where('device_id', '=', deviceId)
-    .where(IS_RECORD_PENDING)
+    .where(sql<boolean>`is_record_pending`)
     .orderBy('ended_at')
     .limit(SYNC_PAGE_SIZE)
     .$narrowType<{ endedAt: NotNull; outcome: NotNull }>()
