@@ -1,4 +1,5 @@
 /** One signalling WebSocket: sending, closing, and noticing that its client is gone. */
+import type { Duplex } from 'node:stream';
 import type { ServerMessage } from '@call-link/core/protocol/signalling.ts';
 import { WebSocket } from 'ws';
 import type { Clock } from '../clock.ts';
@@ -31,9 +32,12 @@ export interface Connection {
 
 export function createConnection({
   socket,
+  stream,
   clock,
 }: {
   socket: WebSocket;
+  /** The TCP or TLS stream that carries `socket`. */
+  stream: Duplex;
   clock: Clock;
 }): Connection {
   // Idle time is measured on the monotonic clock, so a step of the wall clock does not affect it.
@@ -51,6 +55,13 @@ export function createConnection({
     idleTimer.refresh();
   }
 
+  /** The messages of one tick, such as a status and its relay, leave in one system call. */
+  function sendBatched(text: string): void {
+    stream.cork();
+    socket.send(text);
+    process.nextTick(() => stream.uncork());
+  }
+
   socket.on('message', recordActivity);
   socket.on('pong', recordActivity);
   socket.on('close', () => clearInterval(idleTimer));
@@ -61,7 +72,7 @@ export function createConnection({
     send: (message) => {
       if (socket.readyState !== WebSocket.OPEN) return;
       if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-      else socket.send(JSON.stringify(message));
+      else sendBatched(JSON.stringify(message));
     },
     close: (reason) => {
       isClosedByServer = true;

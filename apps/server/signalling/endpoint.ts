@@ -54,9 +54,9 @@ export function attachSignallingEndpoint(
   const socketCountsByAddress = new Map<string, number>();
   const connections = new Set<Connection>();
 
-  function handleSocket(socket: WebSocket, address: string): void {
+  function handleSocket(socket: WebSocket, stream: Duplex, address: string): void {
     const socketId = randomUUID();
-    const connection = createConnection({ socket, clock });
+    const connection = createConnection({ socket, stream, clock });
     const session = startSession(context, rooms, connection);
     connections.add(connection);
     metrics.openSockets.inc();
@@ -102,7 +102,9 @@ export function attachSignallingEndpoint(
     }
     changeSocketCount(address, 1);
     stream.once('close', () => changeSocketCount(address, -1));
-    socketServer.handleUpgrade(request, stream, head, (socket) => handleSocket(socket, address));
+    socketServer.handleUpgrade(request, stream, head, (socket) =>
+      handleSocket(socket, stream, address),
+    );
   });
 
   return {

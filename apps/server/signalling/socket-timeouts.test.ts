@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { PassThrough } from 'node:stream';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createConnection } from './connection.ts';
@@ -17,7 +18,10 @@ function openConnection() {
     close: vi.fn(),
     terminate: vi.fn(),
   });
-  return { socket, connection: createConnection({ socket, clock: Date }) };
+  return {
+    socket,
+    connection: createConnection({ socket, stream: new PassThrough(), clock: Date }),
+  };
 }
 
 test('a client that answers nothing for 20 seconds is disconnected', () => {

@@ -89,6 +89,8 @@ export async function startBuiltInRelay(options: BuiltInRelayOptions): Promise<B
       return [{ id: worker.id, urls, isGated: true, hasCapacity: worker.hasCapacity() }];
     },
     setCallState(callId, state) {
+      // This is the worker's default state, so it is not worth waking the thread.
+      if (state === 'ringing') return;
       worker.postMessage({ type: 'call-state', callId, state, serverTimeMs: clock.now() });
     },
     listCalls: async () => (await worker.getSnapshot()).calls,
