@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './owner/fixtures.ts';
-import { countPdfPages, decodeQrCode, renderPdfPage } from './owner/qr-reader.ts';
+import { decodePdfPages, decodeQrCode } from './owner/qr-reader.ts';
 
 test('the QR code holds the URL, on a dark screen and in the saved image', async ({
   openOwner,
@@ -24,8 +24,7 @@ test('the sign of the widest name prints as one scannable page on A4 and Letter'
 
   for (const format of ['A4', 'Letter']) {
     const pdf = await sign.pdf({ format });
-    expect(countPdfPages(pdf), format).toBe(1);
-    expect(decodeQrCode(renderPdfPage(pdf)), format).toBe(url);
+    expect(await decodePdfPages(pdf), format).toEqual([url]);
   }
 });
 

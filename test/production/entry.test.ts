@@ -175,7 +175,7 @@ describe('direct TLS', () => {
   const keyPath = join(deployment.directory, 'privkey.pem');
 
   async function writeNewCertificate() {
-    const { cert, key } = createSelfSignedCertificate();
+    const { cert, key } = await createSelfSignedCertificate();
     await Promise.all([writeFile(certificatePath, cert), writeFile(keyPath, key)]);
     return cert;
   }
@@ -227,7 +227,7 @@ describe('direct TLS', () => {
 
   test('a renewal whose key does not match leaves the previous certificate in use', async () => {
     const { server, cert, tlsPorts } = await startTlsServer();
-    await writeFile(keyPath, createSelfSignedCertificate().key);
+    await writeFile(keyPath, (await createSelfSignedCertificate()).key);
 
     process.kill(server.pid, 'SIGHUP');
     await server.waitForLog('TLS_KEY_FILE does not match');

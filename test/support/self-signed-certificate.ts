@@ -1,16 +1,26 @@
-/** Creates a TLS certificate for loopback with the `openssl` command, so that no key is committed. */
-import { execFileSync } from 'node:child_process';
+/** Creates a TLS certificate for loopback, so that no key is committed. */
+import { generate } from 'selfsigned';
 
-export function createSelfSignedCertificate() {
-  const pem = execFileSync(
-    'openssl',
-    [
-      ...['req', '-x509', '-nodes', '-days', '1', '-keyout', '-'],
-      ...['-newkey', 'ec', '-pkeyopt', 'ec_paramgen_curve:prime256v1'],
-      ...['-subj', '/CN=localhost', '-addext', 'subjectAltName=DNS:localhost,IP:127.0.0.1,IP:::1'],
+// The GeneralName tags of RFC 5280.
+const DNS_NAME_TAG = 2;
+const IP_ADDRESS_TAG = 7;
+
+export async function createSelfSignedCertificate() {
+  const pems = await generate([{ name: 'commonName', value: 'localhost' }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions: [
+      { name: 'basicConstraints', cA: true },
+      {
+        name: 'subjectAltName',
+        altNames: [
+          { type: DNS_NAME_TAG, value: 'localhost' },
+          { type: IP_ADDRESS_TAG, ip: '127.0.0.1' },
+          { type: IP_ADDRESS_TAG, ip: '::1' },
+        ],
+      },
     ],
-    { encoding: 'utf8', stdio: 'pipe' },
-  );
-  const certificateIndex = pem.indexOf('-----BEGIN CERTIFICATE-----');
-  return { key: pem.slice(0, certificateIndex), cert: pem.slice(certificateIndex) };
+  });
+  // Without a final line break, certificates cannot be concatenated into a chain.
+  return { key: pems.private, cert: `${pems.cert}\n` };
 }

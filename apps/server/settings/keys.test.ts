@@ -16,7 +16,7 @@ const ENCRYPTED_KEY = ecKeyPair.privateKey.export({
   passphrase: 'x',
 });
 const RSA_KEY = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export(PEM);
-const { cert, key } = createSelfSignedCertificate();
+const { cert, key } = await createSelfSignedCertificate();
 
 const directory = mkdtempSync(join(tmpdir(), 'call-link-keys-'));
 afterAll(() => rmSync(directory, { recursive: true }));

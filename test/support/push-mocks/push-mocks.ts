@@ -41,7 +41,7 @@ function decodeFcmPush({ token, data }: FcmPush): RecordedPush {
 
 /** The mocks store no push, so their memory stays flat under load. */
 export async function startPushMocks() {
-  const certificate = createSelfSignedCertificate();
+  const certificate = await createSelfSignedCertificate();
   const [production, sandbox, fcm] = await Promise.all([
     startApnsMock(certificate),
     startApnsMock(certificate),

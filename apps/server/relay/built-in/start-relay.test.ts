@@ -13,7 +13,8 @@ import { startBuiltInRelay } from './start-relay.ts';
 
 const HOUR_MS = 3_600_000;
 const SECRET = 'relay-test-secret';
-const CERTIFICATE = createSelfSignedCertificate();
+const CERTIFICATE = await createSelfSignedCertificate();
+const OTHER_CERTIFICATE = await createSelfSignedCertificate();
 let serverTimeMs = Date.UTC(2027, 0, 1);
 
 const OPTIONS = {
@@ -194,14 +195,10 @@ describe('a running relay', () => {
   });
 
   it.each([
-    ['an empty certificate', () => ({ cert: '', key: '' }), 'non-empty'],
-    [
-      'a mismatched key',
-      () => ({ ...createSelfSignedCertificate(), key: CERTIFICATE.key }),
-      'mismatch',
-    ],
-  ])('keeps its certificate when given %s', async (_name, createCertificate, expectedMessage) => {
-    expect(() => relay.replaceCertificate(createCertificate())).toThrow(expectedMessage);
+    ['an empty certificate', { cert: '', key: '' }, 'non-empty'],
+    ['a mismatched key', { cert: OTHER_CERTIFICATE.cert, key: CERTIFICATE.key }, 'mismatch'],
+  ])('keeps its certificate when given %s', async (_name, certificate, expectedMessage) => {
+    expect(() => relay.replaceCertificate(certificate)).toThrow(expectedMessage);
 
     await expectMediaBothWays(await startCall(relay, { transport: 'tls' }));
   });
@@ -247,7 +244,7 @@ describe('replacing the certificate', () => {
   it('serves the new one without dropping a call', async () => {
     const relay = await startRelay();
     const earlierCall = await startCall(relay, { transport: 'tls' });
-    const certificate = createSelfSignedCertificate();
+    const certificate = await createSelfSignedCertificate();
 
     relay.replaceCertificate(certificate);
     await relay.getStatistics();
@@ -287,7 +284,7 @@ describe('a crashed worker', () => {
   it('restarts with a new id, the same ports and the latest certificate', async () => {
     const relay = await startRelay({ logger: { error: vi.fn() } });
     const [{ id: firstId }] = relay.listHealthyEndpoints();
-    const certificate = createSelfSignedCertificate();
+    const certificate = await createSelfSignedCertificate();
     relay.replaceCertificate(certificate);
 
     crashWorker();
