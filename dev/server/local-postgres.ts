@@ -52,7 +52,7 @@ function createConnectionError(cause: unknown): SetupError {
 }
 
 /** Returns the URL of the local server's maintenance database, with the first login that works. */
-export async function findLocalPostgresUrl(): Promise<string> {
+async function findLocalPostgresUrl(): Promise<string> {
   const errors: unknown[] = [];
   for (const url of listLocalUrls()) {
     try {
@@ -92,11 +92,16 @@ async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   }
 }
 
-/** Returns the URL of a database that exists: the one in `setting`, or else a local default. */
-export async function prepareDevDatabase(setting: string | undefined): Promise<string> {
-  const databaseUrl = setting
+/** Returns the URL in `setting` with its defaults filled in, or else the URL of a local default. */
+export async function resolveDatabaseUrl(setting: string | undefined): Promise<string> {
+  return setting
     ? parseDatabaseUrl(setting)
     : replaceDatabaseName(await findLocalPostgresUrl(), DEV_DATABASE_NAME);
+}
+
+/** Like `resolveDatabaseUrl`, and creates that database if it is missing. */
+export async function prepareDevDatabase(setting: string | undefined): Promise<string> {
+  const databaseUrl = await resolveDatabaseUrl(setting);
   await createDatabaseIfMissing(databaseUrl).catch((error: unknown) => {
     throw createConnectionError(error);
   });

@@ -1,8 +1,8 @@
 /** Throwaway databases on the PostgreSQL server at `DATABASE_URL`, or on the local one. */
 import { randomBytes } from 'node:crypto';
 import {
-  findLocalPostgresUrl,
   replaceDatabaseName,
+  resolveDatabaseUrl,
   runStatement,
 } from '@call-link/dev/server/local-postgres.ts';
 
@@ -13,7 +13,7 @@ export interface TestDatabase {
 
 /** Creates an empty database with no migration applied. */
 export async function createTestDatabase(): Promise<TestDatabase> {
-  const serverUrl = process.env.DATABASE_URL ?? (await findLocalPostgresUrl());
+  const serverUrl = await resolveDatabaseUrl(process.env.DATABASE_URL);
   const adminUrl = replaceDatabaseName(serverUrl, 'postgres');
   const name = `call_link_test_${randomBytes(8).toString('hex')}`;
   await runStatement(adminUrl, `create database ${name} template template0 encoding 'UTF8'`);
