@@ -6,6 +6,7 @@ import type * as Expo from 'expo-notifications';
 import { createNativeEvent, type AppProcess } from './app-process.ts';
 
 const ANDROID_IMPORTANCE: Partial<typeof Expo.AndroidImportance> = { LOW: 4, HIGH: 6 };
+const TRIGGER_TYPES = { DATE: 'date' satisfies `${Expo.SchedulableTriggerInputTypes.DATE}` };
 const createToken = () => randomBytes(32).toString('hex');
 
 export function createNotificationsMock() {
@@ -22,6 +23,8 @@ export function createNotificationsMock() {
     channels: {} as Record<string, Expo.NotificationChannelInput>,
     categories: {} as Record<string, Expo.NotificationAction[]>,
     presented: [] as Expo.Notification[],
+    /** Local notifications. A trigger without a date presents one at once. */
+    scheduled: [] as Expo.NotificationRequestInput[],
   };
   let lastResponse: Expo.NotificationResponse | null = null;
 
@@ -41,6 +44,27 @@ export function createNotificationsMock() {
     state.presented.push(notification);
     events.received.emit(notification);
     return notification;
+  }
+
+  /** Android only. The library tells JavaScript of the message, and does not present it. */
+  function receiveDataMessageInForeground(data: Record<string, string>) {
+    const content = {
+      title: data.title ?? null,
+      body: data.message ?? null,
+      data: JSON.parse(data.body ?? '{}'),
+      subtitle: null,
+      sound: null,
+      categoryIdentifier: data.categoryId ?? null,
+    };
+    const remoteMessage = { data } as Expo.FirebaseRemoteMessage;
+    events.received.emit({
+      date: Date.now(),
+      request: {
+        identifier: data.tag ?? randomUUID(),
+        content,
+        trigger: { type: 'push', remoteMessage },
+      },
+    });
   }
 
   function pressNotification(
@@ -66,6 +90,7 @@ export function createNotificationsMock() {
     const getPermission = async () => state.permission as Expo.NotificationPermissionsStatus;
     return {
       AndroidImportance: ANDROID_IMPORTANCE as typeof Expo.AndroidImportance,
+      SchedulableTriggerInputTypes: TRIGGER_TYPES as typeof Expo.SchedulableTriggerInputTypes,
       addNotificationReceivedListener: events.received.createAddListener(process),
       addNotificationResponseReceivedListener: events.responded.createAddListener(process),
       addPushTokenListener: events.pushToken.createAddListener(process),
@@ -87,6 +112,13 @@ export function createNotificationsMock() {
       setNotificationCategoryAsync: async (identifier, actions) => {
         state.categories[identifier] = actions;
         return { identifier, actions };
+      },
+      scheduleNotificationAsync: async (request) => {
+        state.scheduled.push(request);
+        return request.identifier ?? randomUUID();
+      },
+      cancelAllScheduledNotificationsAsync: async () => {
+        state.scheduled = [];
       },
       getLastNotificationResponse: () => lastResponse,
       clearLastNotificationResponse: () => {
@@ -111,6 +143,7 @@ export function createNotificationsMock() {
   return {
     state,
     presentNotice,
+    receiveDataMessageInForeground,
     pressNotification,
     rotatePushToken,
     rotateVoipToken,

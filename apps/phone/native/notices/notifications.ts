@@ -44,6 +44,22 @@ function getForegroundBehavior({
   };
 }
 
+/**
+ * On Android, the library reports a pushed notice without presenting it while any activity of the
+ * app is on screen. That includes the full-screen ring, which a missed call's notice overlaps.
+ */
+async function presentPushedNotice({ request }: ExpoNotifications.Notification): Promise<void> {
+  const { identifier, content, trigger } = request;
+  const channelId = trigger && 'remoteMessage' in trigger && trigger.remoteMessage?.data.channelId;
+  if (!channelId) return;
+  const { title, body, data, categoryIdentifier } = content;
+  await ExpoNotifications.scheduleNotificationAsync({
+    identifier,
+    content: { title, body, data, ...(categoryIdentifier && { categoryIdentifier }) },
+    trigger: { channelId },
+  });
+}
+
 /** Leaves Android's call and countdown notifications alone: those carry no `linkId`. */
 async function dismissNotices(isMatch: (linkId: string) => boolean): Promise<void> {
   for (const { request } of await ExpoNotifications.getPresentedNotificationsAsync()) {
@@ -55,7 +71,10 @@ async function dismissNotices(isMatch: (linkId: string) => boolean): Promise<voi
 }
 
 export function createNotifications(): Notifications {
-  if (Platform.OS === 'android') void createAndroidChannels();
+  if (Platform.OS === 'android') {
+    void createAndroidChannels();
+    ExpoNotifications.addNotificationReceivedListener((notice) => void presentPushedNotice(notice));
+  }
   void createReminderCategory();
   ExpoNotifications.setNotificationHandler({
     handleNotification: (notification) => Promise.resolve(getForegroundBehavior(notification)),
