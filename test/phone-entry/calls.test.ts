@@ -222,6 +222,14 @@ describe('after Accept', () => {
 });
 
 if (OS === 'ios') {
+  it('can record after Accept, even if another call has ended during the ring', async () => {
+    await ringPhone();
+    phone.calls.endOtherCall();
+    phone.calls.pressAccept();
+    await waitUntil(() => expect(phone.calls.state.isAudioActive).toBe(true));
+    expect(phone.calls.state.audioCategory).toBe('playAndRecord');
+  });
+
   describe("WebRTC's audio engine", () => {
     const UNAVAILABLE = { isInputAvailable: false, isOutputAvailable: false };
 

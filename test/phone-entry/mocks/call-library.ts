@@ -26,6 +26,8 @@ export function createCallLibraryMock(os: AppProcess['os']) {
     session: null as Calls.CallSession | null,
     label: '',
     isAudioActive: false,
+    /** The iOS audio session can record only in the category of a call. */
+    audioCategory: 'soloAmbient' as 'soloAmbient' | 'playAndRecord',
     isSpeakerOn: false,
   };
   let answerRequestId: string | null = null;
@@ -67,6 +69,7 @@ export function createCallLibraryMock(os: AppProcess['os']) {
     };
     state.session = session;
     state.label = envelope.caller.displayName;
+    state.audioCategory = 'playAndRecord';
     events.added.emit({ session, meta });
     events.reported.emit({ id: session.id, meta });
   }
@@ -83,6 +86,11 @@ export function createCallLibraryMock(os: AppProcess['os']) {
     const session = getSession();
     events.ended.emit({ id: session.id, session: { ...session, status: 'ended' }, meta });
     removeSession(session.id);
+  }
+
+  /** CallKit shows a call for each VoIP push, so a repeated or late one ends beside the ring. */
+  function endOtherCall() {
+    events.removed.emit({ id: randomUUID(), meta });
   }
 
   function setMuted(isMuted: boolean) {
@@ -104,7 +112,12 @@ export function createCallLibraryMock(os: AppProcess['os']) {
       getActiveCallSession: async () => state.session,
       getAudioSession: () =>
         ({ isActive: state.isAudioActive, currentRoute: getRoute() }) as Calls.AudioSession,
-      restoreAudioSession: () => {},
+      prepareAudioSessionForCall: () => {
+        state.audioCategory = 'playAndRecord';
+      },
+      restoreAudioSession: () => {
+        state.audioCategory = 'soloAmbient';
+      },
       fulfillIncomingCallConnected: async (requestId) => {
         if (requestId !== answerRequestId || !state.session) return;
         state.session = { ...state.session, status: 'connected' };
@@ -124,5 +137,5 @@ export function createCallLibraryMock(os: AppProcess['os']) {
     };
   }
 
-  return { state, receivePush, pressAccept, pressEnd, setMuted, createLibrary };
+  return { state, receivePush, pressAccept, pressEnd, endOtherCall, setMuted, createLibrary };
 }

@@ -22,6 +22,14 @@ async function removeCall(id: string, reason: SystemCallEndReason): Promise<void
   }
 }
 
+/** CallKit then activates the audio session, in whatever category the session has. */
+async function fulfillAnswer(requestId: string): Promise<void> {
+  // The library has set the category for the ring, but the end of any other call resets it.
+  const hasVideo = false;
+  Calls.prepareAudioSessionForCall(hasVideo);
+  await Calls.fulfillIncomingCallConnected(requestId);
+}
+
 export function createSystemCalls(): SystemCalls {
   /** The system waits for each Accept to be fulfilled or failed, under a request id. */
   const answerRequestIds = new Map<string, string>();
@@ -88,7 +96,7 @@ export function createSystemCalls(): SystemCalls {
     getActiveCall,
     reportConnected: async (id) => {
       const requestId = takeAnswerRequestId(id);
-      if (requestId) await Calls.fulfillIncomingCallConnected(requestId);
+      if (requestId) await fulfillAnswer(requestId);
     },
     endCall: async (id, reason) => {
       const requestId = takeAnswerRequestId(id);
