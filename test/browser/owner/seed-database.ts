@@ -1,4 +1,6 @@
 /** Fills a dev phone's SQLite database faster than its screens could. */
+import type { Statement } from '@call-link/dev-phone/stand-ins/sqlite-file.ts';
+import type { Page } from '@playwright/test';
 import type { OwnerApp } from './owner-app.ts';
 
 const NUMBERS =
@@ -16,6 +18,17 @@ const COPY_LINK = `${NUMBERS}
     quiet_hours_json, 0, private_note, is_registered
   FROM links, numbers`;
 
+/** The dev phone replays its journal of statements at the next start. */
+export async function appendToJournal(page: Page, statements: Statement[]) {
+  await page.evaluate(async (journalEntry) => {
+    const request = indexedDB.open('dev-phone/owner/sqlite');
+    await new Promise((resolve) => request.addEventListener('success', resolve));
+    const transaction = request.result.transaction('journal', 'readwrite');
+    transaction.objectStore('journal').add(journalEntry);
+    await new Promise((resolve) => transaction.addEventListener('complete', resolve));
+  }, statements);
+}
+
 /**
  * Creates one link with `recordCount` calls, of which the nth lasted n seconds, and older copies of
  * that link up to `linkCount`. The phone is left offline: the server does not know the copies.
@@ -29,14 +42,7 @@ export async function seedDatabase(owner: OwnerApp, { linkCount, recordCount }) 
     { sql: INSERT_RECORDS, parameters: [recordCount] },
     { sql: COPY_LINK, parameters: [linkCount - 1] },
   ];
-  // The dev phone replays its journal of statements at the next start.
-  await owner.page.evaluate(async (journalEntry) => {
-    const request = indexedDB.open('dev-phone/owner/sqlite');
-    await new Promise((resolve) => request.addEventListener('success', resolve));
-    const transaction = request.result.transaction('journal', 'readwrite');
-    transaction.objectStore('journal').add(journalEntry);
-    await new Promise((resolve) => transaction.addEventListener('complete', resolve));
-  }, statements);
+  await appendToJournal(owner.page, statements);
 
   await owner.setSwitch('App killed', false);
 }
