@@ -20,6 +20,8 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
+    // Without a GPU, the caller page's pulse would take a large part of a core.
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-US',
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',

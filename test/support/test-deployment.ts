@@ -35,7 +35,7 @@ export interface ServerProcess extends BundleProcess {
 }
 
 export interface TestDeploymentOptions {
-  build: ServerBuild;
+  build: Pick<ServerBuild, 'directory'>;
   /** By default the deployment gets a database of its own, which `close` drops. */
   databaseUrl?: string;
   /** For every process. PUBLIC_URL defaults to the address of the first one. */

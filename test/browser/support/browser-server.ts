@@ -1,4 +1,6 @@
 /** The test server with the real relay, the caller page, and the dev phone's two services. */
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { allowDevPhoneOrigin } from '@call-link/dev/server/dev-phone-cors.ts';
 import { startNearbyHub } from '@call-link/dev/server/nearby-hub.ts';
 import { startPushService } from '@call-link/dev/server/push-service.ts';
@@ -14,7 +16,6 @@ import {
 import { getBuildDirectory } from './build-directories.ts';
 
 const HOST = '127.0.0.1';
-const RELAY_WORKER_URL = new URL('../../../dev/server/relay-worker.js', import.meta.url);
 
 export interface BrowserServerOptions extends Pick<
   TestServerOptions,
@@ -38,7 +39,8 @@ export async function startBrowserServer({
       secret: TEST_RELAY_SECRET,
       clock,
       logger: console,
-      workerUrl: RELAY_WORKER_URL,
+      // The bundled worker starts several times faster than its TypeScript source.
+      workerUrl: pathToFileURL(join(getBuildDirectory('server'), 'relay-worker.mjs')),
       listen: { hosts: [HOST], ports: { udp: 0, tcp: 0 } },
       advertise: { host: HOST },
     }),

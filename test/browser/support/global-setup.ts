@@ -1,6 +1,6 @@
 /**
- * Builds the caller page and exports the dev phone, once for a run. If BROWSER_BUILD_DIRECTORY is
- * set, the builds stay there, and a later run reuses each one that it finds.
+ * Builds the caller page, the dev phone and the server, once for a run. If BROWSER_BUILD_DIRECTORY
+ * is set, the builds stay there, and a later run reuses those of the page and the phone.
  */
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
@@ -9,6 +9,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildCallerPage } from '@call-link/caller/build/build-page.ts';
 import { spawnExpo } from '@call-link/dev/server/expo-cli.ts';
+import { buildServer } from '@call-link/server/build/build-server.ts';
 import { getBuildDirectory } from './build-directories.ts';
 
 async function exportDevPhone(outputDirectory: string) {
@@ -44,5 +45,9 @@ export default async function buildPages() {
     buildIfMissing(getBuildDirectory('phone'), exportDevPhone),
     buildIfMissing(getBuildDirectory('caller'), buildCallerPage),
   ]);
+  await buildServer({
+    pageDirectory: getBuildDirectory('caller'),
+    outputDirectory: getBuildDirectory('server'),
+  });
   return () => rm(temporaryDirectory, { recursive: true });
 }

@@ -3,8 +3,8 @@ import { SERVER_TIME_HEADER } from '@call-link/core/protocol/api.ts';
 import { startNearbyHub } from '@call-link/dev/server/nearby-hub.ts';
 import { startPushService } from '@call-link/dev/server/push-service.ts';
 import type { Page } from '@playwright/test';
-import { createServerBuild, type ServerBuild } from '../../support/server-process.ts';
 import { createTestDeployment, type TestDeploymentOptions } from '../../support/test-deployment.ts';
+import { getBuildDirectory } from './build-directories.ts';
 import { test as base } from './call-fixtures.ts';
 
 export type BrowserDeployment = Awaited<ReturnType<typeof createBrowserDeployment>>;
@@ -47,19 +47,12 @@ export async function addCorsHeaders(page: Page) {
 }
 
 /** The call fixtures, with one production process as `server`. */
-export const test = base.extend<{ deployment: BrowserDeployment }, { serverBuild: ServerBuild }>({
-  serverBuild: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-    async ({}, use) => {
-      const build = await createServerBuild();
-      await use(build);
-      await build.remove();
-    },
-    { scope: 'worker' },
-  ],
-
-  deployment: async ({ serverBuild }, use) => {
-    const deployment = await createBrowserDeployment({ build: serverBuild });
+export const test = base.extend<{ deployment: BrowserDeployment }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  deployment: async ({}, use) => {
+    const deployment = await createBrowserDeployment({
+      build: { directory: getBuildDirectory('server') },
+    });
     await use(deployment);
     await deployment.close();
   },
