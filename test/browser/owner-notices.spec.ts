@@ -16,6 +16,8 @@ test('a tap on a notice starts the killed app on that link', async ({ server, ow
 });
 
 test('"Extend 30 days" on a reminder keeps the same address working', async ({ server, owner }) => {
+  // A reminder that falls in the sign's quiet hours would wait for their end.
+  server.clock.set(new Date().setUTCHours(24 + 12, 0));
   const url = await owner.addLink('QR sign');
   await owner.setSwitch('Locked', true);
   await server.advanceClock(27 * DAY_MS);
