@@ -1,5 +1,6 @@
 /** The bounds on what clients can make the built-in relay hold or do. */
 export interface RelayLimits {
+  /** One thread forwards them all, and must keep up even when no call has any silence. */
   maxCalls: number;
   /** Each ICE restart adds one allocation per network interface and transport. At least 2. */
   maxAllocationsPerSide: number;
@@ -18,7 +19,7 @@ export interface RelayLimits {
 }
 
 export const DEFAULT_RELAY_LIMITS: RelayLimits = {
-  maxCalls: 1_500,
+  maxCalls: 1_100,
   maxAllocationsPerSide: 24,
   maxBytesPerSecondPerSide: 24_000,
   allocationLifetimeSec: 600,

@@ -11,6 +11,8 @@ import type {
   WorkerSettings,
 } from './worker-messages.ts';
 
+/** A packet is garbage at once, so V8's default of 48 MB would only add resident memory. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 3 };
 const EMPTY_SNAPSHOT: RelaySnapshot = { calls: [], statistics: EMPTY_RELAY_STATISTICS };
 
 export interface WorkerHandle {
@@ -33,7 +35,7 @@ export function spawnWorker(options: {
   clock: Clock;
 }): WorkerHandle {
   const { workerUrl, settings, clock } = options;
-  const worker = new Worker(workerUrl, { workerData: settings });
+  const worker = new Worker(workerUrl, { workerData: settings, resourceLimits: RESOURCE_LIMITS });
   const postMessage = (message: MessageToWorker): void => worker.postMessage(message);
   const snapshotResolvers: ((snapshot: RelaySnapshot) => void)[] = [];
   let state: 'starting' | 'listening' | 'exited' = 'starting';
