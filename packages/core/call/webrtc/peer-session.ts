@@ -30,7 +30,13 @@ export interface PeerSession {
 }
 
 function createConfiguration(relay: RelayAccess): PeerConfiguration {
-  return { iceServers: [relay], iceTransportPolicy: 'relay', bundlePolicy: 'max-bundle' };
+  return {
+    iceServers: [relay],
+    iceTransportPolicy: 'relay',
+    bundlePolicy: 'max-bundle',
+    // The relay allocation starts at once, and not only when the offer has arrived.
+    iceCandidatePoolSize: 1,
+  };
 }
 
 export function startPeerSession(options: PeerSessionOptions): PeerSession {

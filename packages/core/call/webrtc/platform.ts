@@ -6,6 +6,7 @@ export interface PeerConfiguration {
   iceServers: RelayAccess[];
   iceTransportPolicy: 'relay';
   bundlePolicy: 'max-bundle';
+  iceCandidatePoolSize: number;
 }
 
 export interface SessionDescription {
