@@ -23,10 +23,10 @@ async function listLibraryManifestPaths() {
 }
 
 const getName = (element) => element.$['android:name'];
+const isRemoval = (element) => element.$['tools:node'] === 'remove';
 
 /** Applies `tools:node="remove"` as Gradle's manifest merger does. A library may omit its package. */
 function mergeElements(selectElements) {
-  const isRemoval = (element) => element.$['tools:node'] === 'remove';
   const removedNames = (selectElements(manifests[0]) ?? []).filter(isRemoval).map(getName);
   return manifests
     .flatMap((manifest) => selectElements(manifest) ?? [])
@@ -86,6 +86,16 @@ it('declares exactly the permissions that a feature uses, and none for Do Not Di
   expect(new Set(declaredNames)).toEqual(new Set(Object.values(permissionsByFeature).flat()));
 });
 
+// The manifest that declares them is in a Maven artifact, which the merge above cannot read.
+it("removes the biometric permissions of expo-secure-store's dependency", () => {
+  expect(manifests[0]['uses-permission'].filter(isRemoval).map(getName)).toEqual(
+    expect.arrayContaining([
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ]),
+  );
+});
+
 it("delivers every FCM message to the call library's service", () => {
   const messagingServices = listServices().filter((service) =>
     JSON.stringify(service).includes('com.google.firebase.MESSAGING_EVENT'),
@@ -101,6 +111,14 @@ it('declares the service that keeps JavaScript and the microphone running in a c
     'android:exported': 'false',
     'android:foregroundServiceType': 'phoneCall|microphone',
   });
+});
+
+it('declares the receiver that marks a countdown as expired, for no other app', () => {
+  const receivers = mergeElements((manifest) => manifest.application?.[0].receiver);
+  const receiver = receivers.find((element) =>
+    getName(element).endsWith('.CountdownExpiryReceiver'),
+  );
+  expect(receiver.$['android:exported']).toBe('false');
 });
 
 it('allows no backups', () => {

@@ -24,14 +24,16 @@ describe('Info.plist', () => {
     ]);
   });
 
-  it('has a usage text for exactly the permissions that the app requests', () => {
-    const keys = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
-    expect(keys.sort()).toEqual([
+  it('has a usage text for exactly the APIs that the app requests or a library links', () => {
+    const requestedKeys = [
       'NSBluetoothAlwaysUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSMicrophoneUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
-    ]);
+    ];
+    const linkedKeys = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+    const keys = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
+    expect(new Set(keys)).toEqual(new Set([...requestedKeys, ...linkedKeys]));
   });
 
   it("keeps no library's default usage text", () => {

@@ -22,6 +22,9 @@ const listPatchedPaths = (name) =>
 
 const patchNames = readdirSync(PATCH_DIRECTORY).sort();
 const patchedPaths = [...new Set(patchNames.flatMap(listPatchedPaths))];
+const patchedPackageNames = [
+  ...new Set(patchedPaths.map((path) => /^node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path)[1])),
+];
 /** Receives the installed files with every patch reversed. */
 const upstreamDirectory = mkdtempSync(join(tmpdir(), 'call-link-upstream-'));
 
@@ -55,6 +58,16 @@ afterAll(() => rmSync(upstreamDirectory, { recursive: true }));
 
 it.each(patchNames)('%s starts with its reason', (name) => {
   expect(readPatch(name).split('diff --git')[0].trim()).not.toBe('');
+});
+
+// Gradle and CocoaPods would take Expo's prebuilt copy of a module instead of its patched source.
+it.each(patchedPackageNames)('%s has no prebuilt native copy', (packageName) => {
+  const prebuiltPaths = [
+    join(packageName, 'local-maven-repo'),
+    join(packageName, 'spm.config.json'),
+    join('expo-modules-autolinking/external-configs/ios', packageName),
+  ].map((path) => join(ROOT_DIRECTORY, 'node_modules', path));
+  expect(prebuiltPaths.filter((path) => existsSync(path))).toEqual([]);
 });
 
 // The grammars reject a few valid constructs, so each file is compared with its upstream version.

@@ -10,6 +10,9 @@ import { PRIVACY_MANIFEST } from './privacy-manifest.ts';
 
 const MICROPHONE_USAGE = 'Callers hear you only after you accept a call. Nothing is recorded.';
 const SAVE_PHOTO_USAGE = 'Saves a link’s QR code to your photos when you ask for it.';
+// App Store Connect refuses a build without these, because WebRTC and expo-media-library link the APIs.
+const CAMERA_USAGE = 'Calls are voice only. The app never uses the camera.';
+const READ_PHOTOS_USAGE = 'The app only adds QR codes to your photos, and never reads them.';
 
 /** The libraries declare the other permissions in their own manifests. */
 const ANDROID_PERMISSIONS = ['android.permission.MODIFY_AUDIO_SETTINGS'];
@@ -21,6 +24,8 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
@@ -76,7 +81,7 @@ function listPlugins({ appId }: BuildSettings, assetDirectory: string): ExpoConf
       'expo-callkit-telecom',
       {
         microphonePermission: MICROPHONE_USAGE,
-        cameraPermission: false,
+        cameraPermission: CAMERA_USAGE,
         incomingCallTimeout: RING_TIMEOUT_MS / 1000,
       },
     ],
@@ -88,7 +93,11 @@ function listPlugins({ appId }: BuildSettings, assetDirectory: string): ExpoConf
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-media-library',
-      { photosPermission: false, savePhotosPermission: SAVE_PHOTO_USAGE, granularPermissions: [] },
+      {
+        photosPermission: READ_PHOTOS_USAGE,
+        savePhotosPermission: SAVE_PHOTO_USAGE,
+        granularPermissions: [],
+      },
     ],
     [
       'expo-splash-screen',
