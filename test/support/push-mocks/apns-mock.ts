@@ -145,7 +145,8 @@ export async function startApnsMock(certificate: { cert: string; key: string }) 
     settings,
     close: async () => {
       for (const session of sessions.keys()) session.destroy();
-      await new Promise((resolve) => server.close(resolve));
+      // Not awaited: the connection of a killed client may never report that it has closed.
+      server.close();
     },
   };
 }

@@ -89,7 +89,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index test_rings_by_device on test_rings (device_id);
     create index test_rings_by_due_time on test_rings (due_at);
 
-    -- Unlogged, because every row is written again twice a second.
+    -- Unlogged, because every row is written again with each heartbeat.
     create unlogged table relays (
       id text primary key,
       urls text[] not null,
