@@ -1,5 +1,5 @@
 /** Keeps a `LocalNoticeScheduler` supplied with the expiry notices of the current links. */
-import { listExpiryNotices } from '@call-link/core/links/expiry-notices.ts';
+import { getSendTime, listExpiryNotices } from '@call-link/core/links/expiry-notices.ts';
 import { isWithinQuietHours } from '@call-link/core/links/quiet-hours.ts';
 import { createExpiryNotice, type Notice } from '@call-link/core/protocol/push.ts';
 import type { LocalNoticeParts, LocalNotices } from '@call-link/phone/notices/local-notices.ts';
@@ -20,7 +20,13 @@ function startLocalNotices(
   const replaceSchedule = coalesceRuns(() => {
     const nowMs = clock.getServerTime();
     const upcomingNotices = [...linkStore.store.getState().linksById.values()]
-      .flatMap((link) => listExpiryNotices(link).map((notice) => ({ ...notice, link })))
+      .flatMap((link) =>
+        listExpiryNotices(link).map((notice) => ({
+          type: notice.type,
+          dueAt: getSendTime(notice, link.quietHours),
+          link,
+        })),
+      )
       .filter(({ dueAt }) => dueAt > nowMs)
       .sort((first, second) => first.dueAt - second.dueAt)
       .slice(0, MAX_SCHEDULED_NOTICES);

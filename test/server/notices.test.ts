@@ -186,9 +186,23 @@ describe('reminders', () => {
     ]);
   });
 
-  test("are silent in the link's quiet hours", async () => {
+  test("that fall in the link's quiet hours wait for their end, and make a sound", async () => {
     advanceToUtcHour(server, 23);
     const { device, link } = await setUpLink(server, { preset: 'qrSign' });
+    const dueAt = link.expiresAt - 3 * DAY_MS;
+    expect(await listNoticeBodies(device, dueAt)).toEqual([]);
+
+    await listNoticeBodies(device, dueAt + 9 * HOUR_SEC * 1000);
+    expect(device.listNotices()).toMatchObject([
+      { isSilent: false, body: 'This link expires in 2 days.' },
+    ]);
+  });
+
+  test('are sent silently if the quiet hours last nearly all day', async () => {
+    advanceToUtcHour(server, 23);
+    const { device, link } = await setUpLink(server, { preset: 'qrSign' });
+    const quietHours = { ...link.quietHours, start: '12:31', end: '12:30' };
+    await device.request('links/update', { linkId: link.id, quietHours });
     await listNoticeBodies(device, link.expiresAt - 3 * DAY_MS);
     expect(device.listNotices()).toMatchObject([{ isSilent: true }]);
   });

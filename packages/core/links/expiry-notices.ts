@@ -1,4 +1,5 @@
-import { DAY_SEC, MINUTE_SEC } from './lifetime.ts';
+import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from './lifetime.ts';
+import { isWithinQuietHours, type QuietHours } from './quiet-hours.ts';
 
 /** When the owner is told that a link is about to expire. */
 export interface ScheduledExpiryNotice {
@@ -24,4 +25,17 @@ export function listExpiryNotices(link: {
   }
   notices.push({ type: 'expiring', dueAt: link.expiresAt - EXPIRING_LEAD_SEC * 1000 });
   return notices;
+}
+
+/**
+ * Returns when `notice` is sent. A notice in `quietHours` is silent and easy to overlook, so a
+ * reminder is delayed by whole hours until they are over, if that takes less than a day.
+ */
+export function getSendTime(notice: ScheduledExpiryNotice, quietHours: QuietHours): number {
+  if (notice.type === 'expiring') return notice.dueAt;
+  for (let delaySec = 0; delaySec < DAY_SEC; delaySec += HOUR_SEC) {
+    const sendAt = notice.dueAt + delaySec * 1000;
+    if (!isWithinQuietHours(quietHours, sendAt)) return sendAt;
+  }
+  return notice.dueAt;
 }

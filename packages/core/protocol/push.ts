@@ -1,5 +1,5 @@
 /** What the server sends to a phone through APNs or FCM. */
-import { DAY_SEC, HOUR_SEC, MINUTE_SEC } from '../links/lifetime.ts';
+import { HOUR_SEC, MINUTE_SEC } from '../links/lifetime.ts';
 import { NOTE_TEXTS, type Note } from './follow-up.ts';
 
 export interface CallRingPush {
@@ -102,7 +102,8 @@ function formatRemainingTime(remainingSec: number): string {
   if (minuteCount < 60) return formatCount(minuteCount, 'minute');
   const hourCount = Math.round(remainingSec / HOUR_SEC);
   if (hourCount < 24) return formatCount(hourCount, 'hour');
-  return formatCount(Math.round(remainingSec / DAY_SEC), 'day');
+  // Rounded down, so that a delayed reminder does not promise an extra day.
+  return formatCount(Math.floor(hourCount / 24), 'day');
 }
 
 export function createExpiryNotice(expiry: ExpiryDetails): Notice {
