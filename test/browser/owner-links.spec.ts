@@ -92,3 +92,36 @@ test.describe('with 200 links and 5,000 records', () => {
     await expect.poll(listNextChanges).toEqual(['characterData in countdown']);
   });
 });
+
+test('a start that cannot read the keychain says so, and Try again opens the links', async ({
+  owner,
+}) => {
+  await owner.addLink();
+  await owner.page.addInitScript(() => {
+    const readItem = localStorage.getItem.bind(localStorage);
+    let hasFailed = false;
+    Storage.prototype.getItem = (key) => {
+      if (hasFailed || !key.endsWith('database-key')) return readItem(key);
+      hasFailed = true;
+      throw new Error('The keychain is locked');
+    };
+  });
+  await owner.page.reload();
+  await owner.expectText('Your links could not be opened');
+
+  await owner.pressButton('Try again');
+  await expect(owner.linkRows).toHaveCount(1);
+});
+
+test('a missed call is new until its link has been opened', async ({ owner, openCaller }) => {
+  const caller = await openCaller(await owner.addLink());
+  await caller.call();
+  await caller.expectStatus('Ringing…');
+  await caller.cancel();
+  await expect(owner.linkRows.getByLabel('new')).toBeVisible();
+
+  await owner.openFirstLink();
+  await owner.goBack();
+  await expect(owner.linkRows.getByLabel('new')).toBeHidden();
+  await expect(owner.linkRows).toContainText('1 missed');
+});

@@ -23,7 +23,7 @@ import {
 setUpServer();
 
 function getMissedCount(phone, link) {
-  return phone.services.history.store.getState().missedCountsByLinkId.get(link.id);
+  return phone.services.history.store.getState().missedCountsByLinkId.get(link.id)?.totalCount;
 }
 
 function buildServerCall(link, values = {}) {
@@ -246,6 +246,37 @@ describe('history', () => {
   });
 });
 
+describe('missed calls that were marked as seen', () => {
+  function getCounts(phone, link) {
+    return phone.services.history.store.getState().missedCountsByLinkId.get(link.id);
+  }
+
+  async function createSeenCall() {
+    const call = await createMissedCall();
+    await call.phone.services.history.markCallsSeen(call.link.id);
+    return call;
+  }
+
+  test('stay in the total, and stay seen after a restart', async () => {
+    const { phone, link } = await createSeenCall();
+    await phone.launchApp();
+    expect(getCounts(phone, link)).toMatchObject({ totalCount: 1, unseenCount: 0 });
+  });
+
+  test('do not include an older call that is synced later', async () => {
+    const { phone, link } = await createSeenCall();
+    await syncCalls(phone, [buildServerCall(link)]);
+    expect(getCounts(phone, link)).toMatchObject({ totalCount: 2, unseenCount: 1 });
+  });
+
+  test('become unseen again when a note arrives', async () => {
+    const { phone, link, caller, token } = await createSeenCall();
+    await caller.request('follow-up/send-note', { token, note: 'at-door' });
+    await phone.services.syncNow();
+    expect(getCounts(phone, link).unseenCount).toBe(1);
+  });
+});
+
 describe('replies', () => {
   function listRecentCallIds(phone) {
     return phone.services.replies.store.getState().recentCalls.map(({ id }) => id);
@@ -287,6 +318,33 @@ describe('replies', () => {
     await expect.poll(() => getWindow(phone, callId)?.isPageOpen).toBe(false);
   });
 
+  test('a page whose first poll is still on its way is never shown as closed', async () => {
+    const { phone, link } = await createPhoneWithLink();
+    const caller = createTestCaller(server);
+    const call = await ringPhone(link, caller);
+    phone.callUi.pressEnd();
+    await expect.poll(() => listRecentCallIds(phone)).toEqual([call.callId]);
+    const shownStates = [];
+    const { replies } = phone.services;
+    replies.store.subscribe(() => shownStates.push(getWindow(phone, call.callId)?.isPageOpen));
+    phone.interceptOnce('http replies/get', async (proceed) => {
+      const response = await proceed();
+      await caller.request('follow-up/poll', { token: call.followUpToken });
+      return response;
+    });
+
+    onTestFinished(replies.watchWindow(call.callId));
+    await expect.poll(() => shownStates).toContain(true);
+    expect(shownStates).not.toContain(false);
+  });
+
+  test('a page that never polls is shown as closed', async () => {
+    const { phone, callId } = await createMissedCall();
+    await advanceTime(phone, MINUTE_MS);
+    onTestFinished(phone.services.replies.watchWindow(callId));
+    await expect.poll(() => getWindow(phone, callId)?.isPageOpen).toBe(false);
+  });
+
   test('a note on a watched call arrives although notifications are denied', async () => {
     const { phone, link, caller, callId, token } = await createMissedCall();
     phone.permissions.notifications = 'denied';
@@ -298,7 +356,8 @@ describe('replies', () => {
   });
 
   test('two watchers share one poll, which outlasts the first of them', async () => {
-    const { phone, callId } = await createMissedCall();
+    const { phone, caller, callId, token } = await createMissedCall();
+    await caller.request('follow-up/poll', { token });
     const stopFirstWatcher = phone.services.replies.watchWindow(callId);
     onTestFinished(phone.services.replies.watchWindow(callId));
     stopFirstWatcher();

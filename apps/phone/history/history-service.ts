@@ -10,6 +10,8 @@ export interface HistoryService extends Pick<RecordStore, 'store'> {
   createPager: (linkId: string) => HistoryPager;
   /** `listener` receives the record, again after any change, and null once it is deleted. */
   watchRecord: (callId: string, listener: (record: CallRecord | null) => void) => Unsubscribe;
+  /** Resets the link's `unseenCount`. Never rejects. */
+  markCallsSeen: (linkId: string) => Promise<void>;
 }
 
 export function createHistoryService(parts: HistoryParts): HistoryService {
@@ -17,6 +19,10 @@ export function createHistoryService(parts: HistoryParts): HistoryService {
   return {
     store: recordStore.store,
     createPager: (linkId) => createHistoryPager(linkId, parts),
+    markCallsSeen: (linkId) =>
+      recordStore
+        .markCallsSeen(linkId)
+        .catch((error) => reportError('seen-flag-write-failed', error)),
     watchRecord: (callId, listener) => {
       let isWatching = true;
 

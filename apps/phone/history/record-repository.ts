@@ -14,14 +14,19 @@ const SELECT_RECORDS = `
   FROM call_records`;
 
 /** Repeats the condition of the partial index `missed_call_records`, so that SQLite uses it. */
-const SELECT_MISSED_COUNTS = `
-  SELECT link_id AS linkId, COUNT(*) AS missedCount
-  FROM call_records
-  WHERE outcome IN ('missed', 'blockedDuringQuiet') AND ended_at IS NOT NULL`;
+const IS_MISSED = `outcome IN ('missed', 'blockedDuringQuiet') AND ended_at IS NOT NULL`;
 
-interface MissedCountRow {
+const SELECT_MISSED_COUNTS = `
+  SELECT link_id AS linkId, COUNT(*) AS totalCount, SUM(NOT is_seen) AS unseenCount
+  FROM call_records
+  WHERE ${IS_MISSED}`;
+
+/** The missed calls of one link, including those in quiet hours. */
+export interface MissedCounts {
   linkId: string;
-  missedCount: number;
+  totalCount: number;
+  /** The calls that were missed, or got a note, since the owner last looked at the link. */
+  unseenCount: number;
 }
 
 export async function readRecord({ execute }: SqlExecutor, id: string): Promise<CallRecord | null> {
@@ -59,9 +64,16 @@ export function listRecordsEndedAfter(
 export function countMissedCalls(
   { execute }: SqlExecutor,
   linkIds?: string[],
-): Promise<MissedCountRow[]> {
+): Promise<MissedCounts[]> {
   const linkFilter = linkIds ? `AND link_id IN (${linkIds.map(() => '?').join(', ')})` : '';
-  return execute<MissedCountRow>(`${SELECT_MISSED_COUNTS} ${linkFilter} GROUP BY link_id`, linkIds);
+  return execute<MissedCounts>(`${SELECT_MISSED_COUNTS} ${linkFilter} GROUP BY link_id`, linkIds);
+}
+
+export async function updateSeenFlags({ execute }: SqlExecutor, linkId: string): Promise<void> {
+  await execute(
+    `UPDATE call_records SET is_seen = 1 WHERE link_id = ? AND ${IS_MISSED} AND NOT is_seen`,
+    [linkId],
+  );
 }
 
 /** Stores a ring as a missed call in progress. Does nothing if its link has been deleted. */
@@ -115,6 +127,7 @@ export async function upsertServerCalls(
        outcome = IIF(outcome IN ('answered', 'declined'), outcome, excluded.outcome),
        ended_at = IIF(outcome = 'answered', ended_at, excluded.ended_at),
        caller_fingerprint = excluded.caller_fingerprint,
+       is_seen = is_seen AND (note IS NOT NULL OR excluded.note IS NULL),
        note = COALESCE(excluded.note, note)`,
     calls.flatMap((call) => [
       call.callId,

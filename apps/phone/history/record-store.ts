@@ -3,7 +3,6 @@ import { createEmitter } from '@call-link/core/call/emitter.ts';
 import type { Unsubscribe } from '@call-link/core/call/transport.ts';
 import type { UnansweredCall } from '@call-link/core/protocol/api.ts';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import type { LinkStore } from '../links/link-store.ts';
 import type { ReadonlyStore } from '../state/readonly-store.ts';
 import type { Database } from '../storage/database.ts';
@@ -13,14 +12,16 @@ import {
   insertRing,
   readRecord,
   updateProgress,
+  updateSeenFlags,
   upsertServerCalls,
   type CallProgress,
+  type MissedCounts,
   type RingRecord,
 } from './record-repository.ts';
 
 export interface HistoryState {
-  /** Counts quiet-hours calls too. A link with no missed call is absent. */
-  missedCountsByLinkId: ReadonlyMap<string, number>;
+  /** A link with no missed call is absent. */
+  missedCountsByLinkId: ReadonlyMap<string, MissedCounts>;
 }
 
 export interface RecordStore {
@@ -29,6 +30,7 @@ export interface RecordStore {
   saveRing: (ring: RingRecord) => Promise<boolean>;
   saveProgress: (progress: CallProgress) => Promise<void>;
   mergeServerCalls: (calls: readonly UnansweredCall[]) => Promise<void>;
+  markCallsSeen: (linkId: string) => Promise<void>;
   /** `listener` runs after an ended call was stored, changed or deleted. */
   addChangeListener: (listener: () => void) => Unsubscribe;
 }
@@ -40,15 +42,13 @@ export async function loadRecordStore(
   await closeInterruptedRecords(database);
   const initialRows = await countMissedCalls(database);
   const store = createStore<HistoryState>(() => ({
-    missedCountsByLinkId: new Map(initialRows.map((row) => [row.linkId, row.missedCount])),
+    missedCountsByLinkId: new Map(initialRows.map((row) => [row.linkId, row])),
   }));
   const changes = createEmitter<void>();
 
-  function publishCounts(counts: ReadonlyMap<string, number>): void {
+  function publishCounts(counts: ReadonlyMap<string, MissedCounts>): void {
     const missedCountsByLinkId = new Map([...counts].filter(([id]) => linkStore.getLink(id)));
-    if (!shallow<unknown>(missedCountsByLinkId, store.getState().missedCountsByLinkId)) {
-      store.setState({ missedCountsByLinkId });
-    }
+    store.setState({ missedCountsByLinkId });
     changes.emit();
   }
 
@@ -56,7 +56,7 @@ export async function loadRecordStore(
     const rows = await countMissedCalls(database, linkIds);
     const counts = new Map(store.getState().missedCountsByLinkId);
     for (const linkId of linkIds) counts.delete(linkId);
-    for (const row of rows) counts.set(row.linkId, row.missedCount);
+    for (const row of rows) counts.set(row.linkId, row);
     publishCounts(counts);
   }
 
@@ -78,6 +78,11 @@ export async function loadRecordStore(
       if (calls.length === 0) return;
       await upsertServerCalls(database, calls);
       await recountMissedCalls([...new Set(calls.map((call) => call.linkId))]);
+    },
+    markCallsSeen: async (linkId) => {
+      if (!store.getState().missedCountsByLinkId.get(linkId)?.unseenCount) return;
+      await updateSeenFlags(database, linkId);
+      await recountMissedCalls([linkId]);
     },
     addChangeListener: changes.addListener,
   };

@@ -16,6 +16,8 @@ import { coalesceRuns } from '../state/serial-queue.ts';
 import { getReplyDeadline, selectRepliableCalls } from './recent-calls.ts';
 
 const POLL_INTERVAL_MS = 2_000;
+/** How long after a call's end the caller's page may take to report that it is still open. */
+const FIRST_PAGE_POLL_TIMEOUT_MS = 5_000;
 
 export interface RepliesState {
   /** The unanswered calls of the last five minutes, newest first, one for each caller. */
@@ -81,6 +83,13 @@ export function createReplyService(parts: ReplyServiceParts): ReplyService {
     store.setState({ windowsByCallId });
   }
 
+  /** The phone can ask before the page's first poll, and the server then reports a closed page. */
+  function isPageStateKnown(callId: string, { isPageOpen, expiresAt }: ReplyWindow): boolean {
+    if (isPageOpen || store.getState().windowsByCallId.has(callId)) return true;
+    const endedAt = expiresAt - FOLLOW_UP_WINDOW_MS;
+    return clock.getServerTime() - endedAt >= FIRST_PAGE_POLL_TIMEOUT_MS;
+  }
+
   async function fetchWindow(callId: string): Promise<ReplyWindow | undefined> {
     try {
       const record = await readRecord(database, callId);
@@ -89,7 +98,7 @@ export function createReplyService(parts: ReplyServiceParts): ReplyService {
       // A note is announced by a notice, which the system drops unless notifications are allowed.
       const receivesNotices = permissions.store.getState().notifications === 'granted';
       if (replyWindow.isPageOpen && !record.note && !receivesNotices) void syncNow();
-      return replyWindow;
+      return isPageStateKnown(callId, replyWindow) ? replyWindow : undefined;
     } catch (error) {
       if (!hasErrorId(error, 'call-not-found', 'follow-up-closed')) {
         reportError('reply-window-read-failed', error);

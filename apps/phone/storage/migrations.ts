@@ -38,11 +38,12 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       safety_code TEXT,
       caller_fingerprint TEXT,
       note TEXT,
-      missed_cause TEXT
+      missed_cause TEXT,
+      is_seen INTEGER NOT NULL DEFAULT 0
     )`,
     'CREATE INDEX call_records_by_link ON call_records (link_id, started_at, id)',
     'CREATE INDEX call_records_by_end ON call_records (ended_at)',
-    `CREATE INDEX missed_call_records ON call_records (link_id, outcome, ended_at)
+    `CREATE INDEX missed_call_records ON call_records (link_id, outcome, ended_at, is_seen)
       WHERE outcome IN ('missed', 'blockedDuringQuiet') AND ended_at IS NOT NULL`,
     `CREATE TABLE nearby_sessions (
       peer_id TEXT NOT NULL,

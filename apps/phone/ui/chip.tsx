@@ -9,10 +9,12 @@ export interface ChipProps {
   label: string;
   icon: LucideIcon;
   tone: Tone;
+  /** Adds a dot, as on an unread message. */
+  isNew?: boolean;
 }
 
 /** A status, told by a word and an icon as well as by its color. */
-export function Chip({ label, icon: Icon, tone }: ChipProps): ReactNode {
+export function Chip({ label, icon: Icon, tone, isNew = false }: ChipProps): ReactNode {
   const colors = useColors();
   return (
     <View style={[styles.chip, { backgroundColor: colors[`${tone}Tint`] }]}>
@@ -20,6 +22,9 @@ export function Chip({ label, icon: Icon, tone }: ChipProps): ReactNode {
       <AppText variant="caption" color={tone} style={styles.label}>
         {label}
       </AppText>
+      {isNew && (
+        <View role="img" aria-label="new" style={[styles.dot, { backgroundColor: colors[tone] }]} />
+      )}
     </View>
   );
 }
@@ -35,4 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.capsule,
   },
   label: { flexShrink: 1 },
+  dot: { width: 6, height: 6, borderRadius: RADIUS.capsule },
 });

@@ -10,8 +10,10 @@ import { LinkSettings } from './link-settings.tsx';
 import { LinkSummary } from './link-summary.tsx';
 
 function LinkDetail({ link }: LinkProps): ReactNode {
-  const { syncNow } = useServices();
+  const { history, syncNow } = useServices();
   useFocusEffect(useCallback(() => void syncNow(), [syncNow]));
+  // On leaving, so that a call which arrives while this screen is open counts as seen too.
+  useFocusEffect(useCallback(() => () => void history.markCallsSeen(link.id), [history, link.id]));
   return (
     <HistoryList
       linkId={link.id}

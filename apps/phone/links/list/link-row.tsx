@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import type { MissedCounts } from '../../history/record-repository.ts';
 import { AppText } from '../../ui/app-text.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { IconBadge } from '../../ui/icon-badge.tsx';
@@ -29,10 +30,7 @@ export const LinkRow = memo(function LinkRow({ link }: LinkProps): ReactNode {
   const status = useLinkStatus(link.id);
   const isReminderDue = useIsReminderDue(link);
   const requestDeletion = useLinkDeletion(link);
-  const missedCount = useStore(
-    history.store,
-    (state) => state.missedCountsByLinkId.get(link.id) ?? 0,
-  );
+  const missedCounts = useStore(history.store, (state) => state.missedCountsByLinkId.get(link.id));
   const isExpired = status === 'expired';
 
   return (
@@ -72,9 +70,7 @@ export const LinkRow = memo(function LinkRow({ link }: LinkProps): ReactNode {
           )}
           <View style={styles.chips}>
             <StatusChip status={status} />
-            {missedCount > 0 && (
-              <Chip label={`${missedCount} missed`} icon={PhoneMissed} tone="danger" />
-            )}
+            {missedCounts && <MissedChip {...missedCounts} />}
             {isReminderDue && <Chip label="Ends soon" icon={Hourglass} tone="warning" />}
           </View>
         </View>
@@ -82,6 +78,18 @@ export const LinkRow = memo(function LinkRow({ link }: LinkProps): ReactNode {
     </SwipeToDelete>
   );
 });
+
+function MissedChip({ totalCount, unseenCount }: MissedCounts): ReactNode {
+  const isNew = unseenCount > 0;
+  return (
+    <Chip
+      label={`${totalCount} missed`}
+      icon={PhoneMissed}
+      tone={isNew ? 'danger' : 'neutral'}
+      isNew={isNew}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   row: {
