@@ -148,7 +148,7 @@ describe('WebRTC', () => {
   });
 });
 
-const PICKER_PROPS = { accessibilityLabel: 'From', value: '22:00', disabled: false };
+const PICKER_PROPS = { accessibilityLabel: 'From', value: '22:00' };
 const PICKED_TIME = new Date(2026, 0, 15, 7, 5);
 
 if (OS === 'ios') {

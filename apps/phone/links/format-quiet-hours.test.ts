@@ -12,9 +12,14 @@ test.each([
   [[0, 6], 'Weekends'],
   [[0, 3, 1], 'Mon, Wed, Sun'],
 ])('names the days %j "%s"', (days, expected) => {
-  expect(formatQuietHours({ ...QUIET_HOURS, days })).toBe(`${expected}, ${TIME_RANGE}`);
+  expect(formatQuietHours({ ...QUIET_HOURS, days }, 'UTC')).toBe(`${expected}, ${TIME_RANGE}`);
 });
 
 test('says "Off" for disabled quiet hours', () => {
-  expect(formatQuietHours({ ...QUIET_HOURS, enabled: false })).toBe('Off');
+  expect(formatQuietHours({ ...QUIET_HOURS, enabled: false }, 'UTC')).toBe('Off');
+});
+
+test("names a time zone that is not the phone's", () => {
+  const tokyoNights = { ...QUIET_HOURS, timezone: 'Asia/Tokyo' };
+  expect(formatQuietHours(tokyoNights, 'UTC')).toMatch(/ \(Asia\/Tokyo\)$/);
 });

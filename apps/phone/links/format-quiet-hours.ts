@@ -18,11 +18,15 @@ const NAMED_DAY_LISTS: Record<string, string> = {
   'Sat, Sun': 'Weekends',
 };
 
-/** Returns "Every day, 10:00 PM – 8:00 AM", or "Off". */
-export function formatQuietHours({ enabled, start, end, days }: QuietHours): string {
+/** Returns "Every day, 10:00 PM – 8:00 AM", or "Off". A zone other than `phoneTimezone` is named. */
+export function formatQuietHours(
+  { enabled, start, end, days, timezone }: QuietHours,
+  phoneTimezone: string,
+): string {
   if (!enabled) return 'Off';
   const dayList = WEEKDAYS.filter(({ day }) => days.includes(day))
     .map(({ shortName }) => shortName)
     .join(', ');
-  return `${NAMED_DAY_LISTS[dayList] ?? dayList}, ${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`;
+  const text = `${NAMED_DAY_LISTS[dayList] ?? dayList}, ${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`;
+  return timezone === phoneTimezone ? text : `${text} (${timezone.replaceAll('_', ' ')})`;
 }

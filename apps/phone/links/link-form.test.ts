@@ -103,15 +103,26 @@ describe('quiet hours', () => {
   test.each([
     [{ end: '22:00' }, 'different start and end'],
     [{ days: [] }, 'at least one day'],
-    [{ timezone: 'Mars/Olympus' }, 'known time zone'],
-    [{ timezone: ' ' }, 'known time zone'],
+    [{ timezone: 'Mars/Olympus' }, 'large city'],
+    [{ timezone: ' ' }, 'large city'],
+    [{ timezone: 'Australia' }, 'several time zones'],
   ])('with %j are refused', (changes, expectedText) => {
     expect(validateQuietHours({ ...quietHours, ...changes }).error).toContain(expectedText);
   });
 
-  test('accept a time zone that is typed with spaces', () => {
-    const { value } = validateQuietHours({ ...quietHours, timezone: ' America/New York ' });
-    expect(value.timezone).toBe('America/New_York');
+  test.each([
+    [' America/New York ', 'America/New_York'],
+    ['europe/berlin', 'Europe/Berlin'],
+    ['berlin', 'Europe/Berlin'],
+    ['New York', 'America/New_York'],
+    ['SAO PAULO', 'America/Sao_Paulo'],
+    ['Mumbai', 'Asia/Kolkata'],
+    ['Japan', 'Asia/Tokyo'],
+    ['Paris, France', 'Europe/Paris'],
+    ['Europe/Kiev', 'Europe/Kiev'],
+    ['UTC', 'UTC'],
+  ])('read the time zone %j as %s', (timezone, expected) => {
+    expect(validateQuietHours({ ...quietHours, timezone }).value?.timezone).toBe(expected);
   });
 });
 

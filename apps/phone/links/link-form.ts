@@ -9,6 +9,7 @@ import {
 import { validateField, type FieldResult } from '../state/validation.ts';
 import { parseDecimal } from './decimal-input.ts';
 import type { NewLink } from './link.ts';
+import { findTimezones } from './timezone-search.ts';
 
 export const LIFETIME_UNITS = ['minutes', 'hours', 'days'] as const;
 export type LifetimeUnit = (typeof LIFETIME_UNITS)[number];
@@ -57,10 +58,17 @@ export function validateLifetime(input: LifetimeInput): FieldResult<number> {
 }
 
 export function validateQuietHours(quietHours: QuietHours): FieldResult<QuietHours> {
+  const [timezone, ...otherTimezones] = findTimezones(quietHours.timezone);
+  if (timezone === undefined) {
+    return { isValid: false, error: 'Enter a large city in the time zone, such as Berlin.' };
+  }
+  if (otherTimezones.length > 0) {
+    return { isValid: false, error: 'That name fits several time zones. Choose or enter a city.' };
+  }
   return validateField(quietHoursSchema, {
     ...quietHours,
     days: [...quietHours.days].sort((first, second) => first - second),
-    timezone: quietHours.timezone.trim().replace(/\s+/g, '_'),
+    timezone,
   });
 }
 

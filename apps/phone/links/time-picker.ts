@@ -5,7 +5,6 @@ export interface TimePickerProps {
   /** `HH:mm`. */
   value: string;
   onChange: (value: string) => void;
-  disabled: boolean;
 }
 
 /** The system's time picker, as a compact control that shows its value. */

@@ -25,7 +25,6 @@ export function IosTimePicker({
   accessibilityLabel,
   value,
   onChange,
-  disabled,
 }: TimePickerProps): ReactElement {
   return (
     <DateTimePicker
@@ -33,7 +32,6 @@ export function IosTimePicker({
       mode="time"
       display="compact"
       value={parseTime(value)}
-      disabled={disabled}
       onValueChange={(_event, date) => onChange(formatTime(date))}
     />
   );
@@ -43,7 +41,6 @@ export function AndroidTimePicker({
   accessibilityLabel,
   value,
   onChange,
-  disabled,
 }: TimePickerProps): ReactElement {
   const colors = useColors();
   const is24Hour = getCalendars()[0].uses24hourClock ?? true;
@@ -65,7 +62,6 @@ export function AndroidTimePicker({
   return (
     <Touchable
       label={`${accessibilityLabel}, ${timeText}`}
-      isDisabled={disabled}
       onPress={openDialog}
       style={[styles.button, { backgroundColor: colors.fill }]}
     >

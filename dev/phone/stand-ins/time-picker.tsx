@@ -1,19 +1,13 @@
 import type { TimePickerProps } from '@call-link/phone/links/time-picker.ts';
 import type { ReactNode } from 'react';
 
-export function TimePicker({
-  accessibilityLabel,
-  value,
-  onChange,
-  disabled,
-}: TimePickerProps): ReactNode {
+export function TimePicker({ accessibilityLabel, value, onChange }: TimePickerProps): ReactNode {
   return (
     <input
       type="time"
       className="time-picker"
       aria-label={accessibilityLabel}
       value={value}
-      disabled={disabled}
       onChange={({ target }) => {
         // The browser's field can be empty, which a phone's picker cannot.
         if (target.value) onChange(target.value);

@@ -16,7 +16,7 @@ import type { LinkProps } from '../link-screen.tsx';
 
 /** What can be changed on a link. An expired link keeps only its private note. */
 export function LinkSettings({ link }: LinkProps): ReactNode {
-  const { links, permissions } = useServices();
+  const { links, permissions, platform } = useServices();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const isLive = useLinkStatus(link.id) !== 'expired';
@@ -41,7 +41,7 @@ export function LinkSettings({ link }: LinkProps): ReactNode {
       {isLive && (
         <NavigationRow
           label="Quiet hours"
-          detail={formatQuietHours(link.quietHours)}
+          detail={formatQuietHours(link.quietHours, platform.getTimezone())}
           icon={Moon}
           isDisabled={isOffline}
           onPress={() => navigation.navigate('QuietHours', params)}

@@ -4,6 +4,7 @@ import { Group } from '../../ui/group.tsx';
 import { ActionRow, Row, SwitchRow } from '../../ui/row.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { TextFieldRow } from '../../ui/text-field.tsx';
+import { suggestCities } from '../timezone-search.ts';
 import { DayPicker } from './day-picker.tsx';
 
 const HINT = 'Calls don’t ring during quiet hours.';
@@ -22,6 +23,7 @@ export function QuietHoursField({ value, onChange, error }: QuietHoursFieldProps
   const isOvernight = value.enabled && value.end < value.start;
   // A field with an error stays visible after the switch is turned off, so that it can be corrected.
   const isExpanded = value.enabled || error !== undefined;
+  const suggestions = isExpanded ? suggestCities(value.timezone) : [];
 
   return (
     <Group footer={isOvernight ? OVERNIGHT_HINT : HINT} error={error}>
@@ -36,7 +38,6 @@ export function QuietHoursField({ value, onChange, error }: QuietHoursFieldProps
             accessibilityLabel="Start"
             value={value.start}
             onChange={(start) => onChange({ ...value, start })}
-            disabled={false}
           />
         </Row>,
         <Row key="end" label="End">
@@ -44,7 +45,6 @@ export function QuietHoursField({ value, onChange, error }: QuietHoursFieldProps
             accessibilityLabel="End"
             value={value.end}
             onChange={(end) => onChange({ ...value, end })}
-            disabled={false}
           />
         </Row>,
         <DayPicker
@@ -59,9 +59,19 @@ export function QuietHoursField({ value, onChange, error }: QuietHoursFieldProps
           onChangeText={(timezone) => onChange({ ...value, timezone })}
           autoCapitalize="none"
           autoCorrect={false}
+          placeholder="City"
+          enterKeyHint="done"
+          selectTextOnFocus={value.timezone === phoneTimezone}
         />,
+        ...suggestions.map(({ label, timezone }) => (
+          <ActionRow
+            key={timezone}
+            label={label}
+            onPress={() => onChange({ ...value, timezone })}
+          />
+        )),
       ]}
-      {isExpanded && value.timezone !== phoneTimezone && (
+      {isExpanded && suggestions.length === 0 && value.timezone !== phoneTimezone && (
         <ActionRow
           label="Use this phone’s zone"
           detail={phoneTimezone}
