@@ -56,3 +56,20 @@ test('every screen is accessible on a small phone, light and dark', async ({
       }),
   });
 });
+
+test('an error scrolls into view when it appears below the visible part of a form', async ({
+  openOwner,
+}) => {
+  const owner = await openOwner({ contextOptions: { viewport: VIEWPORT } });
+  await owner.pressButton('New link');
+  await owner.selectOption('Other');
+  await owner.getField('Duration').evaluate((field) => field.scrollIntoView({ block: 'end' }));
+  await owner.getField('Duration').fill('10');
+  await expect(owner.getText('A link must last at least 15 minutes.')).toBeInViewport();
+});
+
+test('Share shows all its actions without scrolling on a short phone', async ({ openOwner }) => {
+  const owner = await openOwner({ contextOptions: { viewport: { width: 375, height: 667 } } });
+  await owner.createLink();
+  await expect(owner.getText('Copy')).toBeInViewport({ ratio: 1 });
+});

@@ -176,7 +176,7 @@ const styles = StyleSheet.create({
     backgroundColor: CALL_COLORS.panel,
   },
   hint: { paddingHorizontal: SPACING.xl },
-  footer: { paddingHorizontal: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.xs },
   controls: { flexDirection: 'row', justifyContent: 'center', paddingVertical: SPACING.lg },
   report: { alignSelf: 'center', minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
   reportText: { color: DARK_COLORS.danger },

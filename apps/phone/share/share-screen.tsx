@@ -66,8 +66,10 @@ function ShareOptions({ link }: LinkProps): ReactNode {
             </AppText>
           </View>
         </View>
-        <View style={styles.code}>
-          <QrCode testID="link-qr" url={link.url} svgRef={svgRef} />
+        <View style={styles.codeArea}>
+          <View style={styles.code}>
+            <QrCode testID="link-qr" url={link.url} svgRef={svgRef} />
+          </View>
         </View>
         <AppText testID="link-url" variant="footnote" color="secondaryText" isCentered selectable>
           {link.url}
@@ -98,5 +100,19 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  code: { width: '80%', maxWidth: 360, borderRadius: RADIUS.sheet, overflow: 'hidden' },
+  // The code takes the height that the actions leave. At its largest it fits the narrowest phone.
+  codeArea: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    minHeight: 180,
+    maxHeight: 288,
+  },
+  code: {
+    position: 'absolute',
+    height: '100%',
+    aspectRatio: 1,
+    borderRadius: RADIUS.group,
+    overflow: 'hidden',
+  },
 });

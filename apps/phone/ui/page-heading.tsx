@@ -35,11 +35,6 @@ export function PageHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-  },
+  heading: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.xs },
   title: { marginTop: SPACING.sm },
 });

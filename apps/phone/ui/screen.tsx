@@ -1,15 +1,18 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollIntoViewContext, useScrollIntoView } from './scroll-into-view.ts';
 import { SPACING } from './theme.ts';
 import { useColors } from './use-colors.ts';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface ScreenProps {
   children: ReactNode;
   /** The main action. It stays visible above the home bar and the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A scrolling screen that keeps its content clear of the system bars and the keyboard. */
@@ -18,6 +21,9 @@ export function Screen({ children, footer, scrollRef }: ScreenProps): ReactNode 
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
+  const ownScrollRef = useRef<ScrollView>(null);
+  const activeScrollRef = scrollRef ?? ownScrollRef;
+  const { scrollIntoView, onScroll } = useScrollIntoView(activeScrollRef);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -29,13 +35,15 @@ export function Screen({ children, footer, scrollRef }: ScreenProps): ReactNode 
       ]}
     >
       <ScrollView
-        ref={scrollRef}
+        ref={activeScrollRef}
+        onScroll={onScroll}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         // A hardware keyboard must be able to scroll content that holds no control.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
       >
-        {children}
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </ScrollView>
       {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
     </KeyboardAvoidingView>
