@@ -141,6 +141,23 @@ test.describe('after "Busy"', () => {
     expect(await device.takeRecords()).toMatchObject([{ note: 'left-parcel' }]);
   });
 
+  test('a reply reaches a caller who has picked another language', async ({
+    device,
+    link,
+    openCaller,
+  }) => {
+    const caller = await openCaller(link.url);
+    await caller.call();
+    await caller.expectStatus('Busy');
+    await caller.page.goto(`${link.url}?lang=de`);
+
+    const [{ callId }] = await device.takeRecords();
+    await expect(() => device.request('replies/send', { callId, reply: 'on-my-way' })).toPass({
+      timeout: 20_000,
+    });
+    await expect(caller.page.getByRole('alert')).toContainText('unterwegs');
+  });
+
   test('the notes go once five minutes have passed', async ({ server, link, openCaller }) => {
     const caller = await openCaller(link.url);
     await caller.call();

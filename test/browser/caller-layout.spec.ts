@@ -44,6 +44,17 @@ test('German at 200% text size overflows in no state', async ({ link, openCaller
   });
 });
 
+test('the five emoji stand in one row at 320 pixels', async ({ link, openCaller }) => {
+  const { page } = await openCaller(link.url, { contextOptions: { viewport: SMALL_VIEWPORT } });
+  const renderState = await installStateRenderer(page);
+  await renderState(PAGE_STATES.connected);
+
+  const topEdges = await page
+    .locator('[data-testid=safety-code] > *')
+    .evaluateAll((elements) => elements.map((element) => element.getBoundingClientRect().top));
+  expect(topEdges).toEqual(Array(5).fill(topEdges[0]));
+});
+
 for (const [language, colorScheme] of [
   ['en', 'light'],
   ['ar', 'dark'],

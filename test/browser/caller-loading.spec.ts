@@ -57,7 +57,25 @@ test('Call again retries a failed download of the call code', async ({
   await expectMediaRecord(caller.page, { getUserMediaCallCount: 2, openMicrophoneCount: 1 });
 });
 
-test('a ring takes one document, two scripts and no storage', async ({
+test('Call again retries a stalled download of the call code', async ({
+  device,
+  link,
+  openCaller,
+}) => {
+  const preparePage = async (page) => {
+    await page.clock.install();
+    await page.route('**/assets/call-*.js', () => undefined);
+  };
+  const caller = await openCaller(link.url, { preparePage });
+  await caller.call();
+  await caller.page.clock.fastForward(15_000);
+  await caller.expectStatus('Call failed, try again');
+
+  await caller.callAgain();
+  await expect.poll(device.listRings).toHaveLength(1);
+});
+
+test('a ring takes one document, one script and no storage', async ({
   device,
   link,
   openCaller,
@@ -72,7 +90,6 @@ test('a ring takes one document, two scripts and no storage', async ({
   expect(paths).toEqual([
     `/c/${link.slug}`,
     expect.stringMatching(/^\/assets\/call-/),
-    expect.stringMatching(/^\/assets\/en-/),
     '/v1/calls/ring',
   ]);
   expect(await caller.page.context().storageState({ indexedDB: true })).toEqual({

@@ -2,30 +2,20 @@
  * Builds the caller page into the directory that the link server reads:
  *
  *   documents/LANGUAGE.json   each HTML document of that language, by name
- *   assets/NAME-HASH.js       the call code and the language packs, each also as .br and .gz
+ *   assets/call-HASH.js       the call code, also as .br and .gz
  *   inline-hashes.json        the CSP sources that allow the inline script and styles
  */
 import { createHash } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import cldr from '../languages/cldr/emoji-names.json' with { type: 'json' };
-import { LANGUAGES, PHRASES_BY_LANGUAGE, type Language } from '../languages/languages.ts';
-import type { LanguagePack } from '../languages/phrases.ts';
-import { createAsset, writeAsset, type Asset } from './assets.ts';
+import { LANGUAGES, type Language } from '../languages/languages.ts';
+import { createAsset, writeAsset } from './assets.ts';
 import { compileBundles } from './bundles.ts';
 import { renderDocuments } from './documents.ts';
 import { assertWithinBudget, measurePageSize, type PageSize } from './size-budget.ts';
 
 function computeCspSource(text: string): string {
   return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
-}
-
-function createLanguagePack(language: Language): Asset {
-  const pack: LanguagePack = {
-    ...PHRASES_BY_LANGUAGE[language].call,
-    emojiNames: cldr.names[language],
-  };
-  return createAsset(language, `export default ${JSON.stringify(pack)}`);
 }
 
 async function recreateDirectory(directory: string): Promise<void> {
@@ -49,17 +39,14 @@ export async function buildCallerPage(outputDirectory: string): Promise<PageSize
   await writeAsset(outputDirectory, callCode);
 
   async function buildLanguage(language: Language): Promise<PageSize> {
-    const languagePack = createLanguagePack(language);
     const documents = renderDocuments({
       language,
       shellScript,
       shellStyles,
       callCodeUrl: callCode.url,
-      languagePackUrl: languagePack.url,
     });
-    const size = measurePageSize(language, documents.link, [callCode, languagePack]);
+    const size = measurePageSize(language, documents.link, callCode);
     assertWithinBudget(size);
-    await writeAsset(outputDirectory, languagePack);
     await writeJson(`documents/${language}.json`, documents);
     return size;
   }

@@ -1,5 +1,6 @@
 /** The page's HTML documents in one language. The server fills in `{{name}}` and `{{preset}}`. */
 import escapeHtml from 'escape-html';
+import cldr from '../languages/cldr/emoji-names.json' with { type: 'json' };
 import { LANGUAGES, PHRASES_BY_LANGUAGE, type Language } from '../languages/languages.ts';
 import type { Message } from '../languages/phrases.ts';
 import type { ShellConfig } from '../shell/config.ts';
@@ -22,7 +23,6 @@ export interface DocumentOptions {
   shellScript: string;
   shellStyles: string;
   callCodeUrl: string;
-  languagePackUrl: string;
 }
 
 export type Documents = Record<
@@ -97,15 +97,16 @@ function renderUnsupportedSection(language: Language): string {
 }
 
 function renderLinkDocument(options: DocumentOptions): string {
-  const { language, callCodeUrl, languagePackUrl } = options;
-  const { document, shell } = PHRASES_BY_LANGUAGE[language];
-  const config: Omit<ShellConfig, 'preset'> = { callCodeUrl, languagePackUrl, phrases: shell };
+  const { language, callCodeUrl } = options;
+  const { document, shell, call } = PHRASES_BY_LANGUAGE[language];
+  // As a second download, the call's phrases would delay the ring by a new connection's handshakes.
+  const phrases = { ...shell, ...call, emojiNames: cldr.names[language] };
+  const config: Omit<ShellConfig, 'preset'> = { callCodeUrl, phrases };
   const configJson = JSON.stringify({ ...config, preset: '{{preset}}' }).replaceAll('<', '\\u003c');
 
   const head = [
-    // These requests leave while the rest of the document is still arriving.
+    // This request leaves while the rest of the document is still arriving.
     `<link rel="modulepreload" href="${callCodeUrl}">`,
-    `<link rel="modulepreload" href="${languagePackUrl}">`,
     `<script type="application/json" id="config">${configJson}</script>`,
     `<script>${options.shellScript}</script>`,
   ];

@@ -16,11 +16,14 @@ export interface PageSize {
   wholeCallBytes: number;
 }
 
-export function measurePageSize(language: string, linkDocument: string, assets: Asset[]): PageSize {
+export function measurePageSize(language: string, linkDocument: string, callCode: Asset): PageSize {
   const params = { [constants.BROTLI_PARAM_QUALITY]: DOCUMENT_BROTLI_QUALITY };
   const firstResponseBytes = brotliCompressSync(linkDocument, { params }).length + MAX_NAME_BYTES;
-  const assetBytes = assets.reduce((sum, asset) => sum + asset.brotli.length, 0);
-  return { language, firstResponseBytes, wholeCallBytes: firstResponseBytes + assetBytes };
+  return {
+    language,
+    firstResponseBytes,
+    wholeCallBytes: firstResponseBytes + callCode.brotli.length,
+  };
 }
 
 export function assertWithinBudget({

@@ -65,29 +65,29 @@
   padding-inline: 8px;
 }
 
+/* The emoji stay in one row at any text size, as on the owner's screen. Only their names wrap. */
+.emoji {
+  display: flex;
+  justify-content: space-around;
+  font-size: 36px;
+}
+
 .safety-code ol {
   display: flex;
   flex-wrap: wrap;
-  justify-content: center;
-  row-gap: 8px;
-  margin: 8px 0 12px;
+  row-gap: 4px;
+  margin-bottom: 12px;
   padding: 0;
   list-style: none;
 }
 
-/* Three to a row leaves room for the longest names without breaking a word. */
 .safety-code li {
-  width: 33.3%;
-  min-width: 6em;
+  flex: 1;
+  max-width: 100%;
   padding: 0 2px;
-  font-size: 0.8125rem;
+  font-size: 0.75rem;
   line-height: 1.2;
   hyphens: auto;
-}
-
-.emoji {
-  display: block;
-  font-size: 2.25rem;
 }
 
 .mute {

@@ -11,11 +11,11 @@ export function createDeviceEffects(): (state: PageState) => void {
 
   return (state) => {
     const call = state.view === 'call' ? state.call : null;
-    const followUp = state.view === 'ended' ? state.followUp : null;
+    const followUp = 'followUp' in state ? state.followUp : null;
     const isActive = call !== null || followUp?.isOpen === true;
     wakeLock.setRequired(isActive);
 
-    if (call) tones.unlock();
+    if (isActive) tones.unlock();
     tones.setRingback(call?.status === 'ringing');
     const reply = followUp?.reply ?? null;
     if (reply !== null && reply !== previousReply) tones.playReplyChime();

@@ -20,7 +20,8 @@ beforeEach(() => {
     leave: vi.fn(respondWith({})),
   };
   vi.stubGlobal('fetch', async (url) => routes[url.replace('/v1/follow-up/', '')]());
-  followUp = startFollowUp('token', (newState) => (state = newState));
+  const ticket = { token: 'token', closesAt: Date.now() + FOLLOW_UP_WINDOW_MS };
+  followUp = startFollowUp(ticket, (newState) => (state = newState));
 });
 
 afterEach(() => {

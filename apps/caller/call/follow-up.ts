@@ -1,10 +1,7 @@
 /** The minutes after an unanswered call: sends the caller's note, and polls for the owner's reply. */
-import {
-  FOLLOW_UP_POLL_INTERVAL_MS,
-  FOLLOW_UP_WINDOW_MS,
-  type Note,
-} from '@call-link/core/protocol/follow-up.ts';
+import { FOLLOW_UP_POLL_INTERVAL_MS, type Note } from '@call-link/core/protocol/follow-up.ts';
 import { sendRequest } from './api.ts';
+import type { FollowUpTicket } from './follow-up-storage.ts';
 import type { FollowUpState } from './page-state.ts';
 
 export interface FollowUp {
@@ -15,8 +12,10 @@ export interface FollowUp {
   stop(): void;
 }
 
-export function startFollowUp(token: string, onChange: (state: FollowUpState) => void): FollowUp {
-  const closesAt = Date.now() + FOLLOW_UP_WINDOW_MS;
+export function startFollowUp(
+  { token, closesAt }: FollowUpTicket,
+  onChange: (state: FollowUpState) => void,
+): FollowUp {
   let state: FollowUpState = { isOpen: true, note: null, reply: null };
   let isStopped = false;
   // Deferred, so that a page which ends its call by unloading never reports itself as open.

@@ -38,6 +38,7 @@ export function startLinkCall(options: LinkCallOptions): LinkCall {
   const { slug, keyExchange, microphoneTrack } = options;
   let followUpToken: string | null = null;
   let retryAfterSec = 0;
+  let hasServerReportedFailure = false;
   let resumeBlockedPlayback: (() => void) | null = null;
   let resolveLineRelease: () => void;
   const lineRelease = new Promise<void>((resolve) => {
@@ -73,7 +74,10 @@ export function startLinkCall(options: LinkCallOptions): LinkCall {
   function receiveMessage(text: string): ServerMessage {
     // The server that sends these messages also supplied this code, so a schema would add no trust.
     const message = JSON.parse(text) as ServerMessage;
-    if (message.type === 'status' && message.status.state === 'ended') resolveLineRelease();
+    if (message.type === 'status' && message.status.state === 'ended') {
+      hasServerReportedFailure = message.status.reason === 'failed';
+      resolveLineRelease();
+    }
     return message;
   }
 
@@ -87,11 +91,13 @@ export function startLinkCall(options: LinkCallOptions): LinkCall {
   function reportOutcome({ endReason, connectedAt, hasTalked }: CallState): void {
     setTimeout(resolveLineRelease, LINE_RELEASE_TIMEOUT_MS);
     const reason = endReason ?? 'failed';
+    // The owner's microphone can fail after this side has connected. The call then counts as missed.
+    const isAnswered = hasTalked && !hasServerReportedFailure;
     options.onEnd({
       reason,
       durationMs: hasTalked && connectedAt !== null ? Date.now() - connectedAt : null,
       retryAfterSec,
-      followUpToken: hasTalked || reason === 'inactive' ? null : followUpToken,
+      followUpToken: isAnswered || reason === 'inactive' ? null : followUpToken,
     });
   }
 
@@ -113,7 +119,11 @@ export function startLinkCall(options: LinkCallOptions): LinkCall {
     addNetworkChangeListener,
   });
   const call = startCall({ keyExchange, transport, requestAdmission });
-  call.addListener((state) => (state.status === 'ended' ? reportOutcome(state) : reportLiveCall()));
+  call.addListener((state) => {
+    if (state.status === 'ended') reportOutcome(state);
+    // In a later task, so that on Accept the microphone is attached before the page is drawn.
+    else setTimeout(reportLiveCall);
+  });
   // The first report opens the audio output, which is slow, so the ring request goes ahead of it.
   queueMicrotask(reportLiveCall);
   // Fires when the device is unplugged or the permission is withdrawn, and not on `stop`.

@@ -1,6 +1,5 @@
 /** The entry of the call code, which the inline script loads and hands the first tap to. */
 import { parseSlugFromPath } from '@call-link/core/links/address.ts';
-import type { LanguagePack } from '../languages/phrases.ts';
 import type { ShellConfig } from '../shell/config.ts';
 import type { MicrophoneRequest } from '../shell/microphone.ts';
 import type { Screen } from '../shell/screen.ts';
@@ -15,7 +14,6 @@ declare const CALL_STYLES: string;
 export interface CallPageOptions {
   config: ShellConfig;
   screen: Screen;
-  languagePack: LanguagePack;
 }
 
 export interface CallPage {
@@ -23,7 +21,7 @@ export interface CallPage {
   placeCall: (microphone: MicrophoneRequest) => void;
 }
 
-export function createCallPage({ config, screen, languagePack }: CallPageOptions): CallPage {
+export function createCallPage({ config, screen }: CallPageOptions): CallPage {
   // The slug authenticates the owner, so it comes from the address and never from the response.
   const slug = parseSlugFromPath(location.pathname);
   if (!slug) throw new Error('location.pathname holds no slug');
@@ -37,9 +35,10 @@ export function createCallPage({ config, screen, languagePack }: CallPageOptions
   const view = createPageView({
     screen,
     preset: config.preset,
-    phrases: { ...config.phrases, ...languagePack },
+    phrases: config.phrases,
     actions: controller,
   });
   window.addEventListener('pagehide', controller.leavePage);
+  controller.resumeFollowUp();
   return { placeCall: controller.placeCall };
 }

@@ -8,17 +8,21 @@ import {
   createCallerKeyExchange,
   type CallerKeyExchange,
 } from '@call-link/core/crypto/key-exchange.ts';
+import { FOLLOW_UP_WINDOW_MS } from '@call-link/core/protocol/follow-up.ts';
 import { requestMicrophone, type MicrophoneRequest } from '../shell/microphone.ts';
+import { loadTicket, storeTicket, type FollowUpTicket } from './follow-up-storage.ts';
 import { startFollowUp, type FollowUp } from './follow-up.ts';
 import { startLinkCall, type LinkCall } from './link-call.ts';
 import { classifyMicrophoneError } from './microphone-problem.ts';
-import type { CallOutcome, PageActions, PageState } from './page-state.ts';
+import type { CallOutcome, FollowUpState, PageActions, PageState } from './page-state.ts';
 
 /** Some in-app browsers never show the prompt. The request stays open while the help is shown. */
 const MICROPHONE_PROMPT_TIMEOUT_MS = 8_000;
 
 export interface PageController extends PageActions {
   placeCall: (microphone: MicrophoneRequest) => void;
+  /** Continues the wait for a reply, if an earlier load of this page began one. */
+  resumeFollowUp: () => void;
   /** The page is being closed, or put into the back/forward cache. */
   leavePage: () => void;
 }
@@ -44,6 +48,7 @@ export function createPageController(
   function placeCall(request: MicrophoneRequest): void {
     followUp?.stop();
     followUp = null;
+    storeTicket(slug, null);
     releaseMicrophone();
 
     microphone = request;
@@ -86,8 +91,23 @@ export function createPageController(
       onChange({ view: 'ended', outcome, followUp: null });
       return;
     }
-    followUp = startFollowUp(outcome.followUpToken, (followUpState) => {
-      onChange({ view: 'ended', outcome, followUp: followUpState });
+    const ticket = { token: outcome.followUpToken, closesAt: Date.now() + FOLLOW_UP_WINDOW_MS };
+    storeTicket(slug, ticket);
+    runFollowUp(ticket, (state) => ({ view: 'ended', outcome, followUp: state }));
+  }
+
+  function resumeFollowUp(): void {
+    const ticket = loadTicket(slug);
+    if (ticket) runFollowUp(ticket, (state) => ({ view: 'ready', followUp: state }));
+  }
+
+  function runFollowUp(
+    ticket: FollowUpTicket,
+    toPageState: (state: FollowUpState) => PageState,
+  ): void {
+    followUp = startFollowUp(ticket, (state) => {
+      if (!state.isOpen) storeTicket(slug, null);
+      onChange(toPageState(state));
     });
   }
 
@@ -102,6 +122,7 @@ export function createPageController(
 
   return {
     placeCall,
+    resumeFollowUp,
     call: () => placeCall(requestMicrophone()),
     hangUp,
     toggleMute: () => linkCall?.toggleMute(),

@@ -30,7 +30,8 @@ export interface FollowUpState {
 }
 
 export type PageState =
-  | { view: 'ready' }
+  /** `followUp` is that of an attempt before the page was reloaded. */
+  | { view: 'ready'; followUp?: FollowUpState }
   | { view: 'microphone-prompt' }
   | { view: 'microphone-help'; problem: MicrophoneProblem }
   | { view: 'call'; call: LiveCall }

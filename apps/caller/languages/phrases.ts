@@ -87,11 +87,8 @@ export interface Phrases {
   call: CallPhrases;
 }
 
-/** The one language that the page downloads for a call. */
-export interface LanguagePack extends CallPhrases {
+/** All that the page's scripts can say. */
+export interface PagePhrases extends ShellPhrases, CallPhrases {
   /** In the order of `SAFETY_EMOJI`. */
   emojiNames: readonly string[];
 }
-
-/** All that the call code can say. */
-export type PagePhrases = ShellPhrases & LanguagePack;

@@ -1,11 +1,20 @@
-/** Downloads the call code and its language pack behind the first response. */
+/** Downloads the call code behind the first response. */
 import type { CallPage, CallPageOptions } from '../call/main.ts';
-import type { LanguagePack } from '../languages/phrases.ts';
 import type { ShellConfig } from './config.ts';
 import type { Screen } from './screen.ts';
 
+/** A browser waits minutes for a stalled request. Even on a 2G network the download takes less. */
+const DOWNLOAD_TIMEOUT_MS = 15_000;
+
 interface CallCode {
   createCallPage(options: CallPageOptions): CallPage;
+}
+
+function importCallCode(url: string): Promise<CallCode> {
+  return new Promise((resolve, reject) => {
+    setTimeout(() => reject(new Error(`The download of ${url} timed out`)), DOWNLOAD_TIMEOUT_MS);
+    import(/* @vite-ignore */ url).then(resolve, reject);
+  });
 }
 
 /** Returns a function that starts the download, joins one in progress, or retries a failed one. */
@@ -13,19 +22,12 @@ export function createCallCodeLoader(config: ShellConfig, screen: Screen): () =>
   let callPage: Promise<CallPage> | null = null;
   let failureCount = 0;
 
-  function importModule<Module>(url: string): Promise<Module> {
-    // Browsers remember a failed import, so a retry needs a different URL.
-    const attemptUrl = failureCount > 0 ? `${url}?retry=${failureCount}` : url;
-    return import(/* @vite-ignore */ attemptUrl) as Promise<Module>;
-  }
-
   async function downloadCallPage(): Promise<CallPage> {
+    // Browsers remember a failed import, so a retry needs a different URL.
+    const url = config.callCodeUrl + (failureCount > 0 ? `?retry=${failureCount}` : '');
     try {
-      const [callCode, languagePack] = await Promise.all([
-        importModule<CallCode>(config.callCodeUrl),
-        importModule<{ default: LanguagePack }>(config.languagePackUrl),
-      ]);
-      return callCode.createCallPage({ config, screen, languagePack: languagePack.default });
+      const callCode = await importCallCode(url);
+      return callCode.createCallPage({ config, screen });
     } catch (error) {
       failureCount += 1;
       callPage = null;

@@ -9,7 +9,10 @@ interface SafetyCodeViewProps {
   nameColor: string;
 }
 
-/** The five emoji, each with its name, so that two people can read them to each other. */
+/**
+ * The five emoji above their names, so that two people can read them to each other. The emoji stay
+ * in one row at any text size, as on the caller's page. Only the names wrap.
+ */
 export function SafetyCodeView({ safetyCode, nameColor }: SafetyCodeViewProps): ReactNode {
   const namedEmoji = nameSafetyCode(safetyCode);
   return (
@@ -17,32 +20,42 @@ export function SafetyCodeView({ safetyCode, nameColor }: SafetyCodeViewProps): 
       accessible
       role="img"
       aria-label={`Safety code: ${namedEmoji.map(({ name }) => name).join(', ')}`}
-      testID="safety-code"
-      style={styles.code}
     >
-      {namedEmoji.map(({ emoji, name }, index) => (
-        <View key={index} style={styles.item}>
-          <Text allowFontScaling={false} style={styles.emoji}>
+      <View testID="safety-code" style={styles.emojiRow}>
+        {namedEmoji.map(({ emoji }, index) => (
+          <Text key={index} allowFontScaling={false} style={styles.emoji}>
             {emoji}
           </Text>
-          <AppText variant="caption" isCentered style={[styles.name, { color: nameColor }]}>
+        ))}
+      </View>
+      <View style={styles.names}>
+        {namedEmoji.map(({ name }, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            isCentered
+            style={[styles.name, { color: nameColor }]}
+          >
             {/* One word a line makes the item as wide as its longest word, so that none is split. */}
             {name.replaceAll(' ', '\n')}
           </AppText>
-        </View>
-      ))}
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  code: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    rowGap: SPACING.md,
+  emojiRow: { flexDirection: 'row' },
+  emoji: { flex: 1, fontSize: 36, lineHeight: 46, textAlign: 'center' },
+  names: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginTop: SPACING.xs },
+  name: {
+    flexGrow: 1,
+    minWidth: '17%',
+    paddingHorizontal: 2,
+    fontSize: 11,
+    lineHeight: 14,
+    fontWeight: '500',
+    letterSpacing: -0.2,
   },
-  item: { minWidth: '17%', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2 },
-  emoji: { fontSize: 36, lineHeight: 46 },
-  name: { fontSize: 11, lineHeight: 14, fontWeight: '500', letterSpacing: -0.2 },
 });

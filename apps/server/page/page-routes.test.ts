@@ -223,9 +223,9 @@ describe('compression', () => {
     const sizes = await Promise.all(
       [pageUrl, ...listAssetUrls(await sendGet(pageUrl))].map(measureBytes),
     );
-    expect(sizes).toHaveLength(3);
+    expect(sizes).toHaveLength(2);
     expect(sizes[0]).toBeLessThanOrEqual(6_000);
-    expect(sizes[0] + sizes[1] + sizes[2]).toBeLessThanOrEqual(40_000);
+    expect(sizes[0] + sizes[1]).toBeLessThanOrEqual(40_000);
   });
 });
 

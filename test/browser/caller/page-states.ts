@@ -38,6 +38,10 @@ const sentNote = { id: 'car-in-way', delivery: 'sent' } as const;
 
 export const PAGE_STATES: Record<string, PageState> = {
   ready: { view: 'ready' },
+  'reply-after-reload': {
+    view: 'ready',
+    followUp: { isOpen: true, note: null, reply: 'on-my-way' },
+  },
   'microphone-prompt': { view: 'microphone-prompt' },
   'microphone-blocked': { view: 'microphone-help', problem: 'blocked' },
   'microphone-blocked-by-system': { view: 'microphone-help', problem: 'blocked-by-system' },

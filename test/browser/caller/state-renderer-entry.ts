@@ -3,14 +3,7 @@ import { createPageView } from '@call-link/caller/call/views/page-view.ts';
 import { getElement } from '@call-link/caller/shell/elements.ts';
 import { createScreen } from '@call-link/caller/shell/screen.ts';
 
-const { preset, phrases, languagePackUrl } = JSON.parse(getElement('config').textContent);
-const pageView = import(languagePackUrl).then((languagePack) =>
-  createPageView({
-    screen: createScreen(),
-    preset,
-    phrases: { ...phrases, ...languagePack.default },
-    actions: {},
-  }),
-);
+const { preset, phrases } = JSON.parse(getElement('config').textContent);
+const pageView = createPageView({ screen: createScreen(), preset, phrases, actions: {} });
 
-window.renderPageState = async (state) => (await pageView).render(state);
+window.renderPageState = (state) => pageView.render(state);

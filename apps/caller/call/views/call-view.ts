@@ -14,21 +14,26 @@ export interface CallView {
 }
 
 function createSafetyCodeCard(safetyCode: string, phrases: PagePhrases): HTMLElement {
-  const items = Array.from(safetyCode, (emoji) =>
-    createElement(
-      'li',
-      {},
-      // A screen reader would otherwise say each name twice.
-      createElement('span', { class: 'emoji', 'aria-hidden': 'true' }, emoji),
-      phrases.emojiNames[SAFETY_EMOJI.indexOf(emoji)] ?? '',
-    ),
+  const emojiElements = Array.from(safetyCode, (emoji) => createElement('span', {}, emoji));
+  const nameElements = Array.from(safetyCode, (emoji) =>
+    createElement('li', {}, phrases.emojiNames[SAFETY_EMOJI.indexOf(emoji)] ?? ''),
   );
   return createElement(
     'section',
     { class: 'card safety-code' },
     createElement('h2', {}, phrases.safetyCode.title),
     // Left to right in every language, so that both screens show the same order.
-    createElement('ol', { dir: 'ltr', 'data-testid': 'safety-code' }, ...items),
+    createElement(
+      'div',
+      { dir: 'ltr' },
+      // A screen reader would otherwise say each name twice.
+      createElement(
+        'p',
+        { class: 'emoji', 'aria-hidden': 'true', 'data-testid': 'safety-code' },
+        ...emojiElements,
+      ),
+      createElement('ol', {}, ...nameElements),
+    ),
     createHint(phrases.safetyCode.hint),
   );
 }

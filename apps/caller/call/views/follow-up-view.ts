@@ -8,6 +8,8 @@ import { createButton, createElement, createHint } from './element.ts';
 export interface FollowUpView {
   /** Returns the elements to show for `state`. */
   render(state: FollowUpState): Element[];
+  /** Like `render` without the notes, for a page that no longer shows the attempt's outcome. */
+  renderReplyOnly(state: FollowUpState): Element[];
 }
 
 /** Returns a function that renders one card, which a screen reader announces once per text. */
@@ -54,6 +56,10 @@ export function createFollowUpView(
       else if (isOpen) elements.push(notePicker);
       if (isOpen && !reply) elements.push(keepOpenHint);
       return elements;
+    },
+    renderReplyOnly: ({ isOpen, reply }) => {
+      if (reply) return [renderReply(phrases.replies[reply])];
+      return isOpen ? [keepOpenHint] : [];
     },
   };
 }

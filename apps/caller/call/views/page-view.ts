@@ -84,7 +84,12 @@ export function createPageView({ screen, preset, phrases, actions }: PageViewOpt
   function renderContent(state: PageState): PageContent {
     switch (state.view) {
       case 'ready':
-        return { phase: 'ready', status: '', button: getStartButton(phrases.call) };
+        return {
+          phase: 'ready',
+          status: '',
+          details: state.followUp ? followUpView.renderReplyOnly(state.followUp) : [],
+          button: getStartButton(phrases.call),
+        };
       case 'microphone-prompt':
         return {
           phase: 'waiting',
