@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { CallFailureSheet } from './calls/call-failure-sheet.tsx';
+import { CallFailureSheetHost } from './calls/call-failure-sheet.tsx';
 import { Navigator } from './navigation/navigator.tsx';
 import type { Startup } from './startup.ts';
 import { Button } from './ui/button.tsx';
@@ -33,10 +33,11 @@ export function App({ startup }: { startup: Startup }): ReactNode {
       {state.status === 'failed' && <StartFailure onRetry={startup.retryStart} />}
       {state.status === 'ready' && (
         <ServicesContext value={state.services}>
-          <ConfirmationProvider>
-            <Navigator />
-          </ConfirmationProvider>
-          <CallFailureSheet />
+          <CallFailureSheetHost>
+            <ConfirmationProvider>
+              <Navigator />
+            </ConfirmationProvider>
+          </CallFailureSheetHost>
         </ServicesContext>
       )}
       <ToastHost />

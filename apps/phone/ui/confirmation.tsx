@@ -1,8 +1,7 @@
 /** Asks the owner before something is lost. */
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from './button.tsx';
-import { Sheet } from './sheet.tsx';
+import { Sheet, SheetHost } from './sheet.tsx';
 
 interface Confirmation {
   title: string;
@@ -24,30 +23,26 @@ export function useConfirmation(): RequestConfirmation {
   return requestConfirmation;
 }
 
-/** Draws the current confirmation above `children`, and hides those from screen readers meanwhile. */
+/** Draws the current confirmation above `children`. */
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const closeSheet = (): void => setConfirmation(null);
+  const sheet = confirmation && (
+    <Sheet title={confirmation.title} message={confirmation.message} onClose={closeSheet}>
+      <Button
+        label={confirmation.confirmLabel}
+        variant="destructive"
+        onPress={() => {
+          closeSheet();
+          confirmation.onConfirm();
+        }}
+      />
+      <Button label="Cancel" variant="neutral" onPress={closeSheet} />
+    </Sheet>
+  );
   return (
     <ConfirmationContext value={setConfirmation}>
-      <View aria-hidden={confirmation !== null} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-      {confirmation && (
-        <Sheet title={confirmation.title} message={confirmation.message} onClose={closeSheet}>
-          <Button
-            label={confirmation.confirmLabel}
-            variant="destructive"
-            onPress={() => {
-              closeSheet();
-              confirmation.onConfirm();
-            }}
-          />
-          <Button label="Cancel" variant="neutral" onPress={closeSheet} />
-        </Sheet>
-      )}
+      <SheetHost sheet={sheet}>{children}</SheetHost>
     </ConfirmationContext>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

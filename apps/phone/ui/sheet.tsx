@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   BackHandler,
@@ -8,6 +8,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './app-text.tsx';
@@ -16,6 +17,24 @@ import { useAnnouncement } from './use-announcement.ts';
 import { useColors } from './use-colors.ts';
 
 const ENTRANCE_DURATION_MS = 200;
+
+interface SheetHostProps {
+  /** Null while no sheet is open. */
+  sheet: ReactElement | null;
+  children: ReactNode;
+}
+
+/** Draws `sheet` above `children`, and hides those meanwhile, since TalkBack ignores `aria-modal`. */
+export function SheetHost({ sheet, children }: SheetHostProps): ReactNode {
+  return (
+    <>
+      <View aria-hidden={sheet !== null} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      {sheet}
+    </>
+  );
+}
 
 interface SheetProps {
   title: string;
@@ -26,7 +45,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal message at the bottom of the screen. Mount it above the navigator. */
+/** A modal message at the bottom of the screen. Mount it in a `SheetHost` above the navigator. */
 export function Sheet({ title, message, onClose, children }: SheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -89,6 +108,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactN
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   backdrop: { justifyContent: 'flex-end', paddingHorizontal: SPACING.sm, overflow: 'hidden' },
   sheet: { flexShrink: 1, gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADIUS.sheet },
   texts: { gap: SPACING.sm, padding: SPACING.sm, paddingBottom: SPACING.md },
