@@ -77,3 +77,15 @@ test('Report & block on a call record deletes the link and returns to Links', as
   await owner.expectText('No links yet');
   await expect.poll(() => listRows(server, 'blocks')).toMatchObject([{ reason: 'spam' }]);
 });
+
+test('a suggested city sets the time zone of the quiet hours', async ({ owner, server }) => {
+  await owner.addLink('QR sign');
+  await owner.openFirstLink();
+  await owner.pressButton(/^Quiet hours/);
+  await owner.getField('Time zone').fill('new y');
+  await owner.pressButton('New York City, United States');
+  await owner.saveEdit();
+  expect(await listRows(server, 'links')).toMatchObject([
+    { quiet_hours: { timezone: 'America/New_York' } },
+  ]);
+});
