@@ -31,7 +31,7 @@ export const OUT_OF_RANGE_TIMEOUT_MS = 10_000;
 /** "Reconnecting…" starts this long after the other phone's last message. */
 export const STREAM_TIMEOUT_MS = 1_500;
 /** How long a side that has left keeps saying so to a phone that does not acknowledge it. */
-export const LEAVE_TIMEOUT_MS = 2_000;
+const LEAVE_TIMEOUT_MS = 2_000;
 
 const HEARTBEAT_INTERVAL_MS = 200;
 

@@ -13,7 +13,7 @@ import { encodePayload, parsePayload, type ControlState } from '../protocol/payl
 import type { Connection } from './connection-pool.ts';
 
 /** Covers a round trip with a stall, plus the wait for a heartbeat on each side. */
-export const MAX_ECHO_AGE_MS = 800;
+const MAX_ECHO_AGE_MS = 800;
 
 /** Two radios, each with a connection and its replacement. */
 const MAX_PATHS = 4;
