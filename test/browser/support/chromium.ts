@@ -6,6 +6,8 @@ const DISABLED_FEATURES = [
   // Each browser context would render two address bar popups, which costs more than most tests.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // Each browser context would start a second renderer process and never use it.
+  'SpareRendererForSitePerProcess',
   // This list replaces Playwright's, so it repeats the features that contact outside hosts...
   'AimEnabled',
   'LensOverlay',
