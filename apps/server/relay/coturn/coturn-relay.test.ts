@@ -12,6 +12,7 @@ async function startStunServer({ failureCount = 0, isSilent = false } = {}) {
   const server = {
     host: '127.0.0.1',
     ports: { udp: socket.address().port },
+    socket,
     failureCount,
     probeCount: 0,
   };
@@ -72,11 +73,14 @@ describe('createCoturnRelay', () => {
 
   it('tolerates two failed probes in a row', async () => {
     const server = await startStunServer();
-    const { logger } = await startRelay([server]);
+    const { relay, logger } = await startRelay([server]);
+    const healthyHostCounts = [];
+    server.socket.on('message', () => healthyHostCounts.push(relay.listHealthyEndpoints().length));
 
     server.failureCount = 2;
 
     await expect.poll(() => server.probeCount).toBeGreaterThan(4);
+    expect(healthyHostCounts).not.toContain(0);
     expect(logger.error).not.toHaveBeenCalled();
   });
 
