@@ -223,11 +223,11 @@ describe.each(Object.entries(SETUPS))('%s', (_name, setUp) => {
 
   test('ignores an address that it does not know', async () => {
     const [first] = await startRadios('first');
+    await waitUntil(() => first.events.length > 0);
 
     first.session.connect('unknown');
     first.session.send('unknown', Uint8Array.of(1));
     first.session.disconnect('unknown');
-    await waitUntil(() => first.events.length > 0);
     await advanceTime(10_000);
     expect(first.events).toEqual([{ type: 'status', status: 'on' }]);
   });
