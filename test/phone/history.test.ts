@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { SYNC_PAGE_SIZE } from '@call-link/core/protocol/api.ts';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { createTestCaller } from '../support/test-caller.ts';
+import { describe, expect, test, vi } from 'vitest';
 import {
-  advanceTime,
   connectCall,
   createLink,
   createPhoneWithLink,
+  createPhoneWithMissedCall,
   listLinks,
   MINUTE_MS,
   missCallOffline,
@@ -17,7 +16,6 @@ import {
   ringPhone,
   server,
   setUpServer,
-  waitForCallStatus,
 } from './suite.ts';
 
 setUpServer();
@@ -39,15 +37,6 @@ async function syncCalls(phone, calls) {
     return { ...response, body: JSON.stringify({ ...JSON.parse(response.body), calls }) };
   });
   await phone.services.syncNow();
-}
-
-async function createMissedCall() {
-  const { phone, link } = await createPhoneWithLink();
-  const caller = createTestCaller(server);
-  const { callId, followUpToken: token } = await missCallOffline(phone, link, caller);
-  phone.network.setOnline(true);
-  await phone.services.syncNow();
-  return { phone, link, caller, callId, token };
 }
 
 describe('sync', () => {
@@ -106,7 +95,7 @@ describe('sync', () => {
   });
 
   test('a note that arrives later updates the record', async () => {
-    const { phone, caller, callId, token } = await createMissedCall();
+    const { phone, caller, callId, token } = await createPhoneWithMissedCall();
     const listener = vi.fn();
     phone.services.history.watchRecord(callId, listener);
     await caller.request('follow-up/send-note', { token, note: 'at-door' });
@@ -238,7 +227,7 @@ describe('history', () => {
   });
 
   test('a watched record becomes null when its link is deleted', async () => {
-    const { phone, link, callId } = await createMissedCall();
+    const { phone, link, callId } = await createPhoneWithMissedCall();
     const listener = vi.fn();
     phone.services.history.watchRecord(callId, listener);
     await phone.services.links.deleteLink(link.id);
@@ -252,7 +241,7 @@ describe('missed calls that were marked as seen', () => {
   }
 
   async function createSeenCall() {
-    const call = await createMissedCall();
+    const call = await createPhoneWithMissedCall();
     await call.phone.services.history.markCallsSeen(call.link.id);
     return call;
   }
@@ -274,102 +263,5 @@ describe('missed calls that were marked as seen', () => {
     await caller.request('follow-up/send-note', { token, note: 'at-door' });
     await phone.services.syncNow();
     expect(getCounts(phone, link).unseenCount).toBe(1);
-  });
-});
-
-describe('replies', () => {
-  function listRecentCallIds(phone) {
-    return phone.services.replies.store.getState().recentCalls.map(({ id }) => id);
-  }
-
-  function getWindow(phone, callId) {
-    return phone.services.replies.store.getState().windowsByCallId.get(callId);
-  }
-
-  test('a missed call can be replied to for five minutes', async () => {
-    const { phone, callId } = await createMissedCall();
-    await advanceTime(phone, 4 * MINUTE_MS);
-    expect(listRecentCallIds(phone)).toEqual([callId]);
-    await advanceTime(phone, MINUTE_MS);
-    await expect.poll(() => listRecentCallIds(phone)).toEqual([]);
-  });
-
-  test("a reply to a declined call reaches the caller's page", async () => {
-    const { phone, link } = await createPhoneWithLink();
-    const caller = createTestCaller(server);
-    const call = await ringPhone(link, caller);
-    phone.callUi.pressEnd();
-    await waitForCallStatus(call, 'ended');
-    const pollReply = () => caller.request('follow-up/poll', { token: call.followUpToken });
-    await pollReply();
-
-    onTestFinished(phone.services.replies.watchWindow(call.callId));
-    await phone.services.replies.sendReply(call.callId, 'call-me-now');
-    expect(await pollReply()).toEqual({ reply: 'call-me-now' });
-    expect(getWindow(phone, call.callId).reply).toBe('call-me-now');
-  });
-
-  test('a watched window shows that the page has closed', async () => {
-    const { phone, caller, callId, token } = await createMissedCall();
-    await caller.request('follow-up/poll', { token });
-    onTestFinished(phone.services.replies.watchWindow(callId));
-    await expect.poll(() => getWindow(phone, callId)?.isPageOpen).toBe(true);
-    await caller.request('follow-up/leave', { token });
-    await expect.poll(() => getWindow(phone, callId)?.isPageOpen).toBe(false);
-  });
-
-  test('a page whose first poll is still on its way is never shown as closed', async () => {
-    const { phone, link } = await createPhoneWithLink();
-    const caller = createTestCaller(server);
-    const call = await ringPhone(link, caller);
-    phone.callUi.pressEnd();
-    await expect.poll(() => listRecentCallIds(phone)).toEqual([call.callId]);
-    const shownStates = [];
-    const { replies } = phone.services;
-    replies.store.subscribe(() => shownStates.push(getWindow(phone, call.callId)?.isPageOpen));
-    phone.interceptOnce('http replies/get', async (proceed) => {
-      const response = await proceed();
-      await caller.request('follow-up/poll', { token: call.followUpToken });
-      return response;
-    });
-
-    onTestFinished(replies.watchWindow(call.callId));
-    await expect.poll(() => shownStates).toContain(true);
-    expect(shownStates).not.toContain(false);
-  });
-
-  test('a page that never polls is shown as closed', async () => {
-    const { phone, callId } = await createMissedCall();
-    await advanceTime(phone, MINUTE_MS);
-    onTestFinished(phone.services.replies.watchWindow(callId));
-    await expect.poll(() => getWindow(phone, callId)?.isPageOpen).toBe(false);
-  });
-
-  test('a note on a watched call arrives although notifications are denied', async () => {
-    const { phone, link, caller, callId, token } = await createMissedCall();
-    phone.permissions.notifications = 'denied';
-    await phone.services.permissions.readStatus('notifications');
-    await caller.request('follow-up/poll', { token });
-    await caller.request('follow-up/send-note', { token, note: 'at-door' });
-    onTestFinished(phone.services.replies.watchWindow(callId));
-    await expect.poll(() => readHistory(phone, link)).toMatchObject([{ note: 'at-door' }]);
-  });
-
-  test('two watchers share one poll, which outlasts the first of them', async () => {
-    const { phone, caller, callId, token } = await createMissedCall();
-    await caller.request('follow-up/poll', { token });
-    const stopFirstWatcher = phone.services.replies.watchWindow(callId);
-    onTestFinished(phone.services.replies.watchWindow(callId));
-    stopFirstWatcher();
-    await expect.poll(() => getWindow(phone, callId)).toBeDefined();
-    expect(phone.listOperations('http replies/get')).toHaveLength(1);
-  });
-
-  test('watching an old call sends no request', async () => {
-    const { phone, callId } = await createMissedCall();
-    await advanceTime(phone, 6 * MINUTE_MS);
-    onTestFinished(phone.services.replies.watchWindow(callId));
-    await phone.services.syncNow();
-    expect(phone.listOperations('http replies/get')).toEqual([]);
   });
 });

@@ -168,3 +168,16 @@ export function killAtOperation(phone: TestPhone, index) {
     });
   });
 }
+
+export async function createPhoneWithMissedCall(values = {}) {
+  const { phone, link } = await createPhoneWithLink(values);
+  const caller = createTestCaller(server);
+  const { callId, followUpToken: token } = await missCallOffline(phone, link, caller);
+  phone.network.setOnline(true);
+  await phone.services.syncNow();
+  return { phone, link, caller, callId, token };
+}
+
+export function waitUntilDeletedOnServer(table, id) {
+  return expect.poll(() => readServerRows(table, 'id', id), { interval: 10 }).toEqual([]);
+}
