@@ -87,11 +87,9 @@ test('a ring takes one document, one script and no storage', async ({
   await caller.call();
   await expect.poll(device.listRings).toHaveLength(1);
 
-  expect(paths).toEqual([
-    `/c/${link.slug}`,
-    expect.stringMatching(/^\/assets\/call-/),
-    '/v1/calls/ring',
-  ]);
+  await expect
+    .poll(() => paths)
+    .toEqual([`/c/${link.slug}`, expect.stringMatching(/^\/assets\/call-/), '/v1/calls/ring']);
   expect(await caller.page.context().storageState({ indexedDB: true })).toEqual({
     cookies: [],
     origins: [],
