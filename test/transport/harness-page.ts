@@ -22,7 +22,7 @@ const audioContext = new AudioContext();
 const microphones: Partial<Record<Role, MediaStreamTrack>> = {};
 
 function createPlatform(role: Role) {
-  const platform = createBrowserWebRtc({
+  return createBrowserWebRtc({
     createFrameWorker: () => new Worker('/frame-worker.js'),
     getMicrophoneTrack: async () => {
       const oscillator = new OscillatorNode(audioContext, { frequency: TONES_HZ[role] });
@@ -34,12 +34,6 @@ function createPlatform(role: Role) {
     },
     onPlaybackBlocked: () => reportError(new Error('The browser blocked playback')),
   });
-  return {
-    ...platform,
-    // When a new page starts two candidate pools at once, Chromium at times never fills the second.
-    createPeerConnection: (configuration, handlers) =>
-      platform.createPeerConnection({ ...configuration, iceCandidatePoolSize: 0 }, handlers),
-  };
 }
 
 function sleep(durationMs: number) {

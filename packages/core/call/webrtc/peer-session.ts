@@ -30,13 +30,7 @@ export interface PeerSession {
 }
 
 function createConfiguration(relay: RelayAccess): PeerConfiguration {
-  return {
-    iceServers: [relay],
-    iceTransportPolicy: 'relay',
-    bundlePolicy: 'max-bundle',
-    // The relay allocation starts at once, and not only when the offer has arrived.
-    iceCandidatePoolSize: 1,
-  };
+  return { iceServers: [relay], iceTransportPolicy: 'relay', bundlePolicy: 'max-bundle' };
 }
 
 export function startPeerSession(options: PeerSessionOptions): PeerSession {

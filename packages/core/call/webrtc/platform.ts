@@ -6,7 +6,6 @@ export interface PeerConfiguration {
   iceServers: RelayAccess[];
   iceTransportPolicy: 'relay';
   bundlePolicy: 'max-bundle';
-  iceCandidatePoolSize: number;
 }
 
 export interface SessionDescription {
