@@ -23,11 +23,17 @@ async function moveCalls(
     .filter((move) => move.new_relay !== null);
   if (moves.length === 0) return [];
 
+  // Every process moves the same calls at once. Locking in the order of ids prevents a deadlock.
   const { rows } = await sql<SnapshotRow>`
+    with locked_moves as (
+      select call_id, new_relay
+      from json_to_recordset(${JSON.stringify(moves)})
+        as (call_id uuid, read_version integer, new_relay jsonb)
+      join calls on id = call_id and version = read_version
+      order by id for no key update of calls
+    )
     update calls set relay = new_relay, version = version + 1
-    from json_to_recordset(${JSON.stringify(moves)})
-      as (call_id uuid, read_version integer, new_relay jsonb)
-    where id = call_id and version = read_version
+    from locked_moves where id = call_id
     returning ${sql.join(SNAPSHOT_COLUMNS.map((column) => sql.id(column)))}`.execute(database);
   return rows.map(toSnapshot);
 }
