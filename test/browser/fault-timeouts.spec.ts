@@ -6,6 +6,13 @@ import { expect, test } from './support/fault-fixtures.ts';
 
 const HOUR_MS = 60 * 60_000;
 
+/** Runs in the page: timers of `disabledDelayMs` that are set from now on never fire. */
+function disableTimers(disabledDelayMs: number) {
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs) =>
+    delayMs === disabledDelayMs ? 0 : setTimeout(callback, delayMs);
+}
+
 test('a call outlasts its relay credentials and its link, and can still restart ICE', async ({
   server,
   paths,
@@ -50,8 +57,7 @@ test('a phone that dies frees its line, even if the caller page never times out'
   caller,
   call,
 }) => {
-  // Timers that the page sets from now on never fire. Its socket still answers the server's pings.
-  await caller.page.evaluate(() => void (window.setTimeout = () => 0));
+  await caller.page.evaluate(disableTimers, RECONNECT_TIMEOUT_MS);
   paths.owner.blackhole();
   await phone.setSwitch('App killed', true);
   await call.expectReconnectingShown('caller');
