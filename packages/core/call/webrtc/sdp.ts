@@ -5,7 +5,9 @@
  */
 
 // No RED and no transport-cc: with congestion control, data use doubles at 5% packet loss.
-const OPUS_PARAMETERS = 'minptime=10;useinbandfec=1;usedtx=1;maxaveragebitrate=24000';
+// Wideband, because at this bit rate fullband Opus leaves most packets without error correction.
+const OPUS_PARAMETERS =
+  'minptime=10;useinbandfec=1;usedtx=1;maxaveragebitrate=26000;maxplaybackrate=16000';
 const PACKET_DURATION_MS = 40;
 
 // Header extensions are left out on purpose: one of them sends the audio level unencrypted.
