@@ -23,6 +23,8 @@ async function measureIdleMsUntilRing(server, phone, caller) {
   return idleMs;
 }
 
+test.use({ opensCaptureDevice: true });
+
 test('acceptance check 2: a Delivery link shows its QR code and a countdown near 30:00', async ({
   phone,
 }) => {

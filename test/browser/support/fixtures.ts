@@ -34,6 +34,11 @@ export interface PageOptions {
 interface TestFixtures {
   serverOptions: BrowserServerOptions;
   server: BrowserServer;
+  /**
+   * Whether a granted `getUserMedia` opens Chromium's fake device. Off by default: the tone replaces
+   * its sound anyway, and each page that has opened it costs a quarter of a core for seconds.
+   */
+  opensCaptureDevice: boolean;
   /** Must be empty when the test ends. A test that expects a problem removes it. */
   pageProblems: string[];
   /** Opens `url` in a browser context of its own, with a microphone that carries `toneHz`. */
@@ -42,6 +47,17 @@ interface TestFixtures {
   openCaller: (url: string, options?: PageOptions) => Promise<CallerPage>;
   /** A phone with a fresh install, at the age gate. */
   phone: DevPhone;
+}
+
+/** Runs in the page. Without the permission, the browser's own refusal still applies. */
+function bypassCaptureDevice() {
+  const { mediaDevices, permissions } = navigator;
+  if (!mediaDevices) return;
+  const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+  mediaDevices.getUserMedia = async (constraints) => {
+    const { state } = await permissions.query({ name: 'microphone' });
+    return state === 'granted' ? new MediaStream() : getUserMedia(constraints);
+  };
 }
 
 export const test = base.extend<TestFixtures, { phoneHostUrl: string }>({
@@ -56,6 +72,7 @@ export const test = base.extend<TestFixtures, { phoneHostUrl: string }>({
   ],
 
   serverOptions: [{}, { option: true }],
+  opensCaptureDevice: [false, { option: true }],
 
   server: async ({ serverOptions }, use) => {
     const server = await startBrowserServer(serverOptions);
@@ -70,7 +87,7 @@ export const test = base.extend<TestFixtures, { phoneHostUrl: string }>({
     expect(problems, 'page problems').toEqual([]);
   },
 
-  openPage: async ({ browser, pageProblems }, use) => {
+  openPage: async ({ browser, pageProblems, opensCaptureDevice }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (url, toneHz, options = {}) => {
       const permissions = ['clipboard-read', 'clipboard-write'];
@@ -80,6 +97,7 @@ export const test = base.extend<TestFixtures, { phoneHostUrl: string }>({
       await recordPageProblems(context, pageProblems);
 
       const page = await context.newPage();
+      if (!opensCaptureDevice) await page.addInitScript(bypassCaptureDevice);
       await installMediaProbe({ page, toneHz });
       if (options.initScript) await page.addInitScript(options.initScript);
       await options.preparePage?.(page);
