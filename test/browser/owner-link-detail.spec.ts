@@ -28,7 +28,7 @@ test('the quiet-hours editor saves the times, the days and the time zone', async
   await owner.getField('Time zone').fill('Europe/Kyiv');
   await owner.saveEdit();
 
-  await owner.expectText(/^Weekdays, 12:00\sPM – 1:30\sPM$/);
+  await owner.expectText(/^Weekdays, 12:00\sPM – 1:30\sPM \(Europe\/Kyiv\)$/);
   const [link] = await listRows(server, 'links');
   expect(link.quiet_hours).toEqual({
     enabled: true,
