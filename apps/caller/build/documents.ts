@@ -99,7 +99,7 @@ function renderUnsupportedSection(language: Language): string {
 function renderLinkDocument(options: DocumentOptions): string {
   const { language, callCodeUrl } = options;
   const { document, shell, call } = PHRASES_BY_LANGUAGE[language];
-  // As a second download, the call's phrases would delay the ring by a new connection's handshakes.
+  // The call's phrases are inline, because a second download needs a second HTTP/1.1 connection.
   const phrases = { ...shell, ...call, emojiNames: cldr.names[language] };
   const config: Omit<ShellConfig, 'preset'> = { callCodeUrl, phrases };
   const configJson = JSON.stringify({ ...config, preset: '{{preset}}' }).replaceAll('<', '\\u003c');
