@@ -21,7 +21,8 @@ const UNCOMPILED_PACKAGES = [
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
-    presets: ['babel-preset-expo'],
+    // Each launch evaluates the app anew, so the screens load only in tests that render them.
+    presets: [['babel-preset-expo', { lazyImports: ['./app.tsx'] }]],
     caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
   };
   return {

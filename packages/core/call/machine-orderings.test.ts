@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { getPeerKeys, keyExchanges, startCallHarness } from '../../../test/support/call-harness.ts';
 import type { Role } from '../protocol/signalling.ts';
 
@@ -31,62 +31,72 @@ function listPermutations(names: StepName[]): StepName[][] {
 
 const ORDERINGS = listPermutations(Object.keys(STEPS) as StepName[]);
 
-/** Returns the sequences of steps after which `isValid` was false, over all 5,040 orderings. */
-function findViolations(role: Role, isValid: (harness: Harness, steps: StepName[]) => boolean) {
+/** Returns the state after each step of each of the 5,040 orderings. */
+function observeOrderings(role: Role) {
   // X25519 is derived once, since it would otherwise dominate the run time.
   const sessionKeys = keyExchanges[role].deriveSessionKeys(getPeerKeys(role));
   const keyExchange = { ...keyExchanges[role], deriveSessionKeys: () => sessionKeys };
 
-  const violations = new Set<string>();
-  for (const ordering of ORDERINGS) {
+  return ORDERINGS.flatMap((ordering) => {
     const harness = startCallHarness(role, { keyExchange });
-    harness.transport.emit({ type: 'joined' });
-    ordering.forEach((name, index) => {
+    const { call, transport } = harness;
+    transport.emit({ type: 'joined' });
+
+    return ordering.map((name, index) => {
       STEPS[name](harness);
       const steps = ordering.slice(0, index + 1);
-      if (!isValid(harness, steps)) violations.add(steps.join(', '));
+      return {
+        steps,
+        hasRequiredSteps: REQUIRED_STEPS[role].every((required) => steps.includes(required)),
+        status: call.getState().status,
+        publishCount: transport.publish.mock.calls.length,
+        subscribeCount: transport.subscribe.mock.calls.length,
+        leaveCount: transport.leave.mock.calls.length,
+        listenerCount: transport.countListeners(),
+        timerCount: vi.getTimerCount(),
+      };
     });
-  }
-  return [...violations].slice(0, 5);
+  });
 }
 
-beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
-
 describe.each(['owner', 'caller'] as const)('under every ordering, the %s', (role) => {
-  const hasRequiredSteps = (steps: StepName[]) =>
-    REQUIRED_STEPS[role].every((name) => steps.includes(name));
+  let observations: ReturnType<typeof observeOrderings>;
+
+  beforeAll(() => {
+    vi.useFakeTimers();
+    observations = observeOrderings(role);
+    vi.useRealTimers();
+  });
 
   it('is connected exactly when accepted, confirmed, keyed and not ended', () => {
-    const violations = findViolations(role, ({ call }, steps) => {
-      const { status } = call.getState();
-      const isReady = hasRequiredSteps(steps) && steps.includes('roomAccept');
-      return status === 'ended' || (status === 'connected') === isReady;
+    const violation = observations.find(({ status, steps, hasRequiredSteps }) => {
+      const isReady = hasRequiredSteps && steps.includes('roomAccept');
+      return status !== 'ended' && (status === 'connected') !== isReady;
     });
-    expect(violations).toEqual([]);
+    expect(violation).toBeUndefined();
   });
 
   it('starts audio at most once, and never before accept, keys and connection', () => {
-    const violations = findViolations(role, ({ transport }, steps) => {
-      const allowedCount = hasRequiredSteps(steps) ? 1 : 0;
-      return [transport.publish, transport.subscribe].every(
-        (command) => command.mock.calls.length <= allowedCount,
-      );
-    });
-    expect(violations).toEqual([]);
+    const violation = observations.find(
+      ({ publishCount, subscribeCount, hasRequiredSteps }) =>
+        Math.max(publishCount, subscribeCount) > (hasRequiredSteps ? 1 : 0),
+    );
+    expect(violation).toBeUndefined();
   });
 
-  it('ends on any hang-up, and every ending releases the transport, listener and timers', () => {
-    const violations = findViolations(role, ({ call, transport }, steps) => {
-      if (call.getState().status !== 'ended') {
-        return !steps.includes('localHangUp') && !steps.includes('remoteHangUp');
-      }
-      return (
-        transport.leave.mock.calls.length === 1 &&
-        transport.countListeners() === 0 &&
-        vi.getTimerCount() === 0
-      );
-    });
-    expect(violations).toEqual([]);
+  it('ends on a hang-up by either side', () => {
+    const violation = observations.find(
+      ({ status, steps }) =>
+        status !== 'ended' && (steps.includes('localHangUp') || steps.includes('remoteHangUp')),
+    );
+    expect(violation).toBeUndefined();
+  });
+
+  it('releases the transport, its listener and all timers at every ending', () => {
+    const violation = observations.find(
+      ({ status, leaveCount, listenerCount, timerCount }) =>
+        status === 'ended' && (leaveCount !== 1 || listenerCount > 0 || timerCount > 0),
+    );
+    expect(violation).toBeUndefined();
   });
 });
