@@ -5,7 +5,7 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { availableParallelism, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildCallerPage } from '@call-link/caller/build/build-page.ts';
 import { spawnExpo } from '@call-link/dev/server/expo-cli.ts';
@@ -18,9 +18,6 @@ async function exportDevPhone(outputDirectory: string) {
     '--platform',
     'web',
     '--no-minify',
-    // On two cores, the default would be one worker.
-    '--max-workers',
-    String(availableParallelism()),
     '--output-dir',
     outputDirectory,
   ]);
