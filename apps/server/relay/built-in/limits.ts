@@ -19,7 +19,7 @@ export interface RelayLimits {
 }
 
 export const DEFAULT_RELAY_LIMITS: RelayLimits = {
-  maxCalls: 1_100,
+  maxCalls: 1_000,
   maxAllocationsPerSide: 24,
   maxBytesPerSecondPerSide: 24_000,
   allocationLifetimeSec: 600,
