@@ -26,7 +26,8 @@ export interface Tones {
   close(): void;
 }
 
-function playBeep(context: AudioContext, beep: Beep): OscillatorNode {
+/** Returns the function that fades the beep out early. */
+function playBeep(context: AudioContext, beep: Beep): () => void {
   const startTime = context.currentTime + beep.startSec;
   const endTime = startTime + beep.durationSec;
   const envelope = new GainNode(context, { gain: 0 });
@@ -37,15 +38,16 @@ function playBeep(context: AudioContext, beep: Beep): OscillatorNode {
     .linearRampToValueAtTime(0, endTime);
 
   const oscillator = new OscillatorNode(context, { frequency: beep.frequencyHz });
-  oscillator.connect(envelope).connect(context.destination);
+  const output = new GainNode(context);
+  oscillator.connect(envelope).connect(output).connect(context.destination);
   oscillator.start(startTime);
   oscillator.stop(endTime);
-  return oscillator;
+  return () => output.gain.setTargetAtTime(0, context.currentTime, FADE_SEC);
 }
 
 export function createTones(): Tones {
   let context: AudioContext | null = null;
-  let oscillators: OscillatorNode[] = [];
+  let fadeOuts: (() => void)[] = [];
   let ringbackTimer: number | null = null;
 
   function playBeeps(beeps: Beep[]): void {
@@ -53,7 +55,7 @@ export function createTones(): Tones {
     if (!openContext) return;
     // iOS suspends a context when the audio session changes, as it does when a call ends.
     openContext.resume().catch(() => undefined);
-    oscillators = beeps.map((beep) => playBeep(openContext, beep));
+    fadeOuts = beeps.map((beep) => playBeep(openContext, beep));
   }
 
   return {
@@ -67,7 +69,7 @@ export function createTones(): Tones {
       } else if (!isPlaying && ringbackTimer !== null) {
         clearInterval(ringbackTimer);
         ringbackTimer = null;
-        for (const oscillator of oscillators) oscillator.stop();
+        for (const fadeOut of fadeOuts) fadeOut();
       }
     },
     playReplyChime: () => playBeeps(REPLY_CHIME),
