@@ -9,6 +9,7 @@ import {
   expectToneNeverHeard,
   expectToneStopped,
   resetPeakLevels,
+  silenceMicrophone,
 } from './support/audio.ts';
 
 const RINGBACK_HZ = 425;
@@ -195,11 +196,10 @@ test('the wake lock is taken again when the page is shown, and released at the e
   await expect.poll(listReleasedFlags).toEqual([true, true]);
 });
 
-test('the ringback tone gives way to the timer and the named emoji', async ({
-  phone,
-  ringingCaller: caller,
-}) => {
+test('the ringback tone stops when the call connects', async ({ phone, ringingCaller: caller }) => {
   const ringback = { page: caller.page, toneHz: RINGBACK_HZ };
+  // A dropout in the owner's tone would be a click, with energy at the ringback's frequency too.
+  await silenceMicrophone(phone.page);
   await expectToneHeard(caller, ringback);
   await phone.accept();
   await caller.expectStatus('Connected');
@@ -209,6 +209,12 @@ test('the ringback tone gives way to the timer and the named emoji', async ({
   // The ringback repeats every 4 seconds, so a shorter silence could be its pause.
   await expect(caller.page.getByRole('timer')).toHaveText(/^0:(?!0[0-4])\d\d$/);
   await expectToneNeverHeard(caller, ringback);
+});
+
+test('a connected call shows the emoji with their names', async ({
+  phone,
+  connectedCaller: caller,
+}) => {
   const safetyCode = await phone.readSafetyCode();
   await expect(caller.page.getByTestId('safety-code')).toHaveText(safetyCode);
   await expect(caller.page.getByRole('listitem')).toHaveText(

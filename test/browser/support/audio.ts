@@ -1,4 +1,5 @@
 /** Assertions on what a page really plays, and on its use of WebRTC. See `media-probe.js`. */
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { expect, type Page } from '@playwright/test';
 
@@ -11,6 +12,7 @@ export const MEDIA_PROBE_PATH = fileURLToPath(new URL('media-probe.js', import.m
 /** A tone arrives at about -20 dB. */
 export const AUDIBLE_LEVEL_DB = -35;
 export const SILENT_LEVEL_DB = -55;
+const MAX_DROPOUT_DURATION_MS = 200;
 
 /** One side of a call: a page whose microphone carries `toneHz`. */
 export interface CallSide {
@@ -33,6 +35,11 @@ export async function installMediaProbe({ page, toneHz }: CallSide) {
   await page.addInitScript({ path: MEDIA_PROBE_PATH });
 }
 
+/** Applies to a microphone that `page` opens from now on. A sine wave of 0 Hz is silence. */
+export async function silenceMicrophone(page: Page) {
+  await page.evaluate(() => (window.microphoneToneHz = 0));
+}
+
 /** Returns the level that `page` plays now at `frequencyHz`, or else at its loudest frequency. */
 export function getLevelDb(page: Page, frequencyHz?: number): Promise<number> {
   return page.evaluate((hz) => window.mediaProbe.getLevelDb(hz), frequencyHz);
@@ -47,19 +54,26 @@ export function resetPeakLevels(page: Page): Promise<void> {
   return page.evaluate(() => window.mediaProbe.resetPeakLevels());
 }
 
-function pollToneLevel(listener: CallSide, speaker: CallSide) {
-  return expect.poll(() => getLevelDb(listener.page, speaker.toneHz), {
+function pollToneLevel(speaker: CallSide, measureLevelDb: () => Promise<number>) {
+  return expect.poll(measureLevelDb, {
     message: `the level in dB of the ${speaker.toneHz} Hz tone`,
     intervals: [50],
   });
 }
 
 export async function expectToneHeard(listener: CallSide, speaker: CallSide) {
-  await pollToneLevel(listener, speaker).toBeGreaterThan(AUDIBLE_LEVEL_DB);
+  const measureLevelDb = () => getLevelDb(listener.page, speaker.toneHz);
+  await pollToneLevel(speaker, measureLevelDb).toBeGreaterThan(AUDIBLE_LEVEL_DB);
 }
 
+/** Takes two readings, so that a short dropout does not pass for the tone's end. */
 export async function expectToneStopped(listener: CallSide, speaker: CallSide) {
-  await pollToneLevel(listener, speaker).toBeLessThan(SILENT_LEVEL_DB);
+  async function getLouderLevelDb() {
+    const firstLevelDb = await getLevelDb(listener.page, speaker.toneHz);
+    await sleep(MAX_DROPOUT_DURATION_MS);
+    return Math.max(firstLevelDb, await getLevelDb(listener.page, speaker.toneHz));
+  }
+  await pollToneLevel(speaker, getLouderLevelDb).toBeLessThan(SILENT_LEVEL_DB);
 }
 
 export async function expectToneNeverHeard(listener: CallSide, speaker: CallSide) {
