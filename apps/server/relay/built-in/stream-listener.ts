@@ -7,12 +7,14 @@ import { createStreamFramer, frameMessage } from '../stun/stream-framer.ts';
 import type { ClientConnection } from './allocation.ts';
 import type { ConnectionLimiter } from './connection-limiter.ts';
 import type { RelayLimits } from './limits.ts';
+import type { ReadBatcher } from './read-batcher.ts';
 import type { TurnServer } from './turn-server.ts';
 
 interface StreamListenerOptions {
   host: string;
   port: number;
   turnServer: TurnServer;
+  readBatcher: ReadBatcher;
   limiter: ConnectionLimiter;
   limits: RelayLimits;
   /** Makes this a TLS listener. Called per connection, so a new certificate affects no open one. */
@@ -20,7 +22,7 @@ interface StreamListenerOptions {
 }
 
 function acceptSocket(tcpSocket: Socket, options: StreamListenerOptions): void {
-  const { turnServer, limiter, limits, getSecureContext } = options;
+  const { turnServer, readBatcher, limiter, limits, getSecureContext } = options;
   // Both are undefined if the client has already reset the connection.
   const { remoteAddress, remotePort } = tcpSocket;
   const ip = remoteAddress === undefined ? null : parseIp(remoteAddress);
@@ -47,6 +49,7 @@ function acceptSocket(tcpSocket: Socket, options: StreamListenerOptions): void {
   const framer = createStreamFramer((message) => turnServer.handlePacket(connection, message));
 
   socket.on('data', (chunk: Buffer) => {
+    readBatcher.recordPacket();
     if (!framer.pushChunk(chunk)) socket.destroy();
   });
   // Resets and failed handshakes are routine on a public port.

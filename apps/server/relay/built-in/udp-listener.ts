@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { isIP } from 'node:net';
 import { parseIp } from '../stun/attributes.ts';
 import type { ClientConnection } from './allocation.ts';
+import type { ReadBatcher } from './read-batcher.ts';
 import type { TurnServer } from './turn-server.ts';
 
 /** Absorbs a pause of the thread at full load. Linux caps it at `net.core.rmem_max`. */
@@ -16,8 +17,9 @@ export async function listenUdp(options: {
   host: string;
   port: number;
   turnServer: TurnServer;
+  readBatcher: ReadBatcher;
 }): Promise<number> {
-  const { host, turnServer } = options;
+  const { host, turnServer, readBatcher } = options;
   const family = isIP(host);
   const socket = createSocket({
     type: family === 6 ? 'udp6' : 'udp4',
@@ -51,6 +53,7 @@ export async function listenUdp(options: {
   }
 
   socket.on('message', (packet, remote) => {
+    readBatcher.recordPacket();
     // A forged datagram can have source port 0, for which socket.send throws.
     if (remote.port === 0) return;
     const connection = connections.get(remote.address)?.get(remote.port);

@@ -6,6 +6,7 @@ import type { RelayPorts, RelayTransport } from '../urls.ts';
 import { createCallTable } from './call-table.ts';
 import { createRelaySecureContext } from './certificate.ts';
 import { createConnectionLimiter } from './connection-limiter.ts';
+import { createReadBatcher } from './read-batcher.ts';
 import { createServerTimeReader } from './server-time.ts';
 import { listenStream } from './stream-listener.ts';
 import { createTurnServer } from './turn-server.ts';
@@ -34,6 +35,11 @@ const turnServer = createTurnServer({
   requestServerTime,
 });
 const limiter = createConnectionLimiter(limits);
+const neverNotified = new Int32Array(new SharedArrayBuffer(4));
+const readBatcher = createReadBatcher({
+  getMonotonicMs,
+  sleepThread: (durationMs) => Atomics.wait(neverNotified, 0, 0, durationMs),
+});
 let secureContext: SecureContext;
 
 function handleMessage(message: MessageToWorker): void {
@@ -57,9 +63,9 @@ function handleMessage(message: MessageToWorker): void {
 }
 
 function startListener(transport: RelayTransport, host: string, port: number): Promise<number> {
-  if (transport === 'udp') return listenUdp({ host, port, turnServer });
+  if (transport === 'udp') return listenUdp({ host, port, turnServer, readBatcher });
   const getSecureContext = transport === 'tls' ? (): SecureContext => secureContext : undefined;
-  return listenStream({ host, port, turnServer, limiter, limits, getSecureContext });
+  return listenStream({ host, port, turnServer, readBatcher, limiter, limits, getSecureContext });
 }
 
 async function startListeners(): Promise<RelayPorts> {
