@@ -31,7 +31,8 @@ export function createFakeSockets() {
 }
 
 export function createFakeWebRtc() {
-  const transceiver = { direction: 'recvonly' };
+  const receiver = { getStats: vi.fn(async () => new Map()) };
+  const transceiver = { direction: 'recvonly', receiver };
   const connection = {
     addTransceiver: () => transceiver,
     getTransceivers: vi.fn(() => [transceiver]),
@@ -57,5 +58,5 @@ export function createFakeWebRtc() {
     openMicrophone: vi.fn(async () => microphone),
   };
   const setConnectionState = (state: string) => connectionHandlers.onConnectionStateChange(state);
-  return { platform, connection, cipher, playback, microphone, setConnectionState };
+  return { platform, connection, receiver, cipher, playback, microphone, setConnectionState };
 }

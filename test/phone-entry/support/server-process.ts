@@ -23,7 +23,10 @@ let frameKeys: { send: string; receive: string } | undefined;
 const doNothing = async () => {};
 const callerWebRtc: WebRtcPlatform = {
   createPeerConnection: (_configuration, handlers) => ({
-    addTransceiver: () => ({ direction: 'sendrecv' }),
+    addTransceiver: () => ({
+      direction: 'sendrecv',
+      receiver: { getStats: async () => new Map() },
+    }),
     getTransceivers: () => [],
     createOffer: async () => ({ sdp: SDP }),
     createAnswer: async () => ({ sdp: SDP }),

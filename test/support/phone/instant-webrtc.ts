@@ -6,7 +6,7 @@ const DESCRIPTION = {
 };
 
 export function createInstantWebRtc() {
-  const transceiver = { direction: 'recvonly' };
+  const transceiver = { direction: 'recvonly', receiver: { getStats: async () => new Map() } };
   const microphone = { openCount: 0, isOpen: false, isMuted: false };
 
   const platform: WebRtcPlatform = {

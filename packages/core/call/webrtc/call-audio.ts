@@ -7,6 +7,7 @@ import type {
   Playback,
   WebRtcPlatform,
 } from './platform.ts';
+import { startVoiceMonitor } from './voice-monitor.ts';
 
 /** How long no frame may decrypt, after one that did not, before the call fails. */
 const DECRYPTION_TIMEOUT_MS = 3_000;
@@ -19,6 +20,12 @@ export interface CallAudio extends Closeable {
   setMuted(isMuted: boolean): void;
 }
 
+export interface CallAudioHandlers {
+  onFailure: (reason: 'microphone-failed' | 'decryption-failed') => void;
+  /** Repeats from `subscribe` on, for as long as the other side's audio arrives. */
+  onVoiceReceived: () => void;
+}
+
 interface EncryptedMedia {
   transceiver: AudioTransceiver;
   playback: Playback;
@@ -26,7 +33,7 @@ interface EncryptedMedia {
 
 export function createCallAudio(
   platform: WebRtcPlatform,
-  onFailure: (reason: 'microphone-failed' | 'decryption-failed') => void,
+  { onFailure, onVoiceReceived }: CallAudioHandlers,
 ): CallAudio {
   const resources: Closeable[] = [];
   let isClosed = false;
@@ -74,8 +81,10 @@ export function createCallAudio(
       attachMicrophone().catch(() => onFailure('microphone-failed'));
     },
     subscribe: () => {
-      void encryptedMedia.then(({ playback }) => {
-        if (!isClosed) playback.start();
+      void encryptedMedia.then(({ transceiver, playback }) => {
+        if (isClosed) return;
+        playback.start();
+        retainResource(startVoiceMonitor(transceiver, onVoiceReceived));
       });
     },
     setMuted: (value) => {

@@ -13,8 +13,13 @@ export interface SessionDescription {
   sdp: string;
 }
 
+export interface AudioReceiver {
+  getStats(): Promise<ReadonlyMap<string, { type: string; packetsReceived?: number }>>;
+}
+
 export interface AudioTransceiver {
   direction: string;
+  readonly receiver: AudioReceiver;
 }
 
 export interface PeerConnection<Transceiver extends AudioTransceiver> {

@@ -26,6 +26,14 @@ describe('the room socket', () => {
     expect(sockets[0].sentMessages).toEqual([{ type: 'ping' }]);
   });
 
+  it('does not let postponePing extend the wait for a pong', () => {
+    const { roomSocket, onConnectionLost } = openConnectedSocket();
+    vi.advanceTimersByTime(1_250);
+    roomSocket.postponePing(750);
+    vi.advanceTimersByTime(3_000);
+    expect(onConnectionLost).toHaveBeenCalledOnce();
+  });
+
   it('replaces a connection that does not answer a ping', () => {
     const { sockets, onConnectionLost } = openConnectedSocket();
     vi.advanceTimersByTime(5_100);

@@ -1,6 +1,6 @@
 /** The signalling WebSocket. It detects a dead connection and reconnects until it is closed. */
 import type { ClientMessage, ServerMessage } from '../../protocol/signalling.ts';
-import { PING_INTERVAL_MS } from '../../protocol/timeouts.ts';
+import { MAX_PING_INTERVAL_MS, PING_INTERVAL_MS } from '../../protocol/timeouts.ts';
 import type { OpenSocket, Socket } from './platform.ts';
 
 const FIRST_OPEN_TIMEOUT_MS = 10_000;
@@ -28,6 +28,8 @@ export interface RoomSocketOptions {
 export interface RoomSocket {
   /** Drops `message` while no connection is open; `onOpen` is the time to send it again. */
   send(message: ClientMessage): void;
+  /** Moves the next ping to `delayMs` from now, but not past `MAX_PING_INTERVAL_MS`. */
+  postponePing(delayMs: number): void;
   /** Abandons the current connection, as after a network change. */
   reconnect(): void;
   close(): void;
@@ -43,22 +45,39 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
   let openingSocket: Socket | null = null;
   let hasServerAnswered = false;
   let isClosed = false;
+  let isPingScheduled = false;
   let livenessTimer: ReturnType<typeof setTimeout> | undefined;
+  let pingDeadlineTimer: ReturnType<typeof setTimeout> | undefined;
   let attemptTimer: ReturnType<typeof setTimeout> | undefined;
 
   function send(message: ClientMessage): void {
     activeSocket?.send(JSON.stringify(message));
   }
 
+  function clearLivenessTimers(): void {
+    isPingScheduled = false;
+    clearTimeout(livenessTimer);
+    clearTimeout(pingDeadlineTimer);
+  }
+
   function sendPing(): void {
+    clearLivenessTimers();
     livenessTimer = setTimeout(dropConnection, PONG_TIMEOUT_MS);
     scheduleAttempt(STANDBY_DELAY_MS);
     send({ type: 'ping' });
   }
 
   function schedulePing(): void {
-    clearTimeout(livenessTimer);
+    clearLivenessTimers();
+    isPingScheduled = true;
     livenessTimer = setTimeout(sendPing, PING_INTERVAL_MS);
+    pingDeadlineTimer = setTimeout(sendPing, MAX_PING_INTERVAL_MS);
+  }
+
+  function postponePing(delayMs: number): void {
+    if (!isPingScheduled) return;
+    clearTimeout(livenessTimer);
+    livenessTimer = setTimeout(sendPing, delayMs);
   }
 
   function dropConnection(): void {
@@ -66,7 +85,7 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
     if (!socket) return;
     activeSocket = null;
     hasServerAnswered = false;
-    clearTimeout(livenessTimer);
+    clearLivenessTimers();
     socket.close();
     if (!isClosed) options.onConnectionLost();
   }
@@ -124,5 +143,5 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
   }
 
   startAttempt(FIRST_OPEN_TIMEOUT_MS);
-  return { send, reconnect, close };
+  return { send, postponePing, reconnect, close };
 }

@@ -143,6 +143,42 @@ describe('negotiation', () => {
   });
 });
 
+describe('the first ping', () => {
+  /** Returns a call whose audio arrives for `durationMs`, and a counter of its pings. */
+  async function receiveVoice(durationMs: number) {
+    const { transport, receiver, sockets } = await joinRoom('caller');
+    const startedAtMs = Date.now();
+    receiver.getStats.mockImplementation(async () => {
+      const packetsReceived = Math.min(Date.now() - startedAtMs, durationMs);
+      return new Map([['id', { type: 'inbound-rtp', packetsReceived }]]);
+    });
+    transport.subscribe();
+    const countPings = () => sockets[0].sentMessages.filter(({ type }) => type === 'ping').length;
+    return { receiver, countPings };
+  }
+
+  it('waits for 4 seconds while voice arrives', async () => {
+    const { countPings } = await receiveVoice(Infinity);
+    await vi.advanceTimersByTimeAsync(3_999);
+    expect(countPings()).toBe(0);
+    await vi.advanceTimersByTimeAsync(1);
+    expect(countPings()).toBe(1);
+  });
+
+  it('leaves within 1.25 seconds of the last voice packet', async () => {
+    const { countPings } = await receiveVoice(1_001);
+    await vi.advanceTimersByTimeAsync(1_001 + 1_250);
+    expect(countPings()).toBe(1);
+  });
+
+  it('is not postponed when the statistics cannot be read', async () => {
+    const { receiver, countPings } = await receiveVoice(Infinity);
+    receiver.getStats.mockRejectedValue(new Error('getStats failed'));
+    await vi.advanceTimersByTimeAsync(1_250);
+    expect(countPings()).toBe(1);
+  });
+});
+
 describe('recovery', () => {
   it('repeats join, unacknowledged signals and accept after a network change', async () => {
     const { transport, sockets, networkChanges } = await joinRoom('owner');

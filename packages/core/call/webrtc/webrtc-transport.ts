@@ -9,6 +9,7 @@ import {
   type RoomStatus,
   type ServerMessage,
 } from '../../protocol/signalling.ts';
+import { PING_INTERVAL_MS } from '../../protocol/timeouts.ts';
 import { createEmitter } from '../emitter.ts';
 import type { CallEndReason, CallTransport, TransportEvent, Unsubscribe } from '../transport.ts';
 import { createCallAudio } from './call-audio.ts';
@@ -16,11 +17,14 @@ import { startPeerSession, type PeerSession } from './peer-session.ts';
 import type { OpenSocket, WebRtcPlatform } from './platform.ts';
 import { openRoomSocket, type RoomSocket } from './room-socket.ts';
 import { createSignalChannel } from './signal-channel.ts';
+import { VOICE_CHECK_INTERVAL_MS } from './voice-monitor.ts';
 
 /** Longer than an ICE restart on a slow path, which the next attempt would otherwise undo. */
 const RELAY_REFRESH_INTERVAL_MS = 4_000;
 /** How long the socket outlives the call in order to deliver `leave`. */
 const LEAVE_DELIVERY_TIMEOUT_MS = 10_000;
+/** So a ping leaves at most `PING_INTERVAL_MS` after the last voice packet. */
+const PING_DELAY_AFTER_VOICE_MS = PING_INTERVAL_MS - VOICE_CHECK_INTERVAL_MS;
 
 export interface WebRtcTransportOptions {
   role: Role;
@@ -49,7 +53,10 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
   let relayRefreshTimer: ReturnType<typeof setInterval> | undefined;
   let leaveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const audio = createCallAudio(platform, endCall);
+  const audio = createCallAudio(platform, {
+    onFailure: endCall,
+    onVoiceReceived: () => socket?.postponePing(PING_DELAY_AFTER_VOICE_MS),
+  });
   const signals = createSignalChannel({
     sendMessage: (message) => {
       if (!isOver) socket?.send(message);
