@@ -44,15 +44,14 @@ export function startLinkCall(
   const systemState = { isMuted: false, isConnected: false, hasSafetyCode: false };
   let callerFingerprint: string | null = null;
 
-  // The request leaves first, so that the keys are derived while it is in flight.
+  const deviceSecret = deviceStore.getSecret();
+  // The socket opens while the request is signed, and the keys are derived while that is in flight.
+  const transport = parts.createTransport();
   const admission = requestAdmission();
   const writeRecord = createRecordWriter(ring, parts);
   const call = startCall({
-    keyExchange: createOwnerKeyExchange(
-      deriveLinkIdentity(deviceStore.getSecret(), ring.linkId),
-      ring,
-    ),
-    transport: parts.createTransport(),
+    keyExchange: createOwnerKeyExchange(deriveLinkIdentity(deviceSecret, ring.linkId), ring),
+    transport,
     requestAdmission: () => admission,
   });
   const recordTimer = setInterval(saveRecord, RECORD_SAVE_INTERVAL_MS);

@@ -16,8 +16,7 @@ const RELAY = { urls: ['turn:call.example'], username: 'first', credential: 'sec
 const sessionKeys = keyExchanges.caller.deriveSessionKeys(getPeerKeys('caller'));
 const flushPromises = () => vi.advanceTimersByTimeAsync(0);
 
-/** Returns a transport that is in its room and holds keys and relay credentials. */
-async function joinRoom(role: Role, webRtc = createFakeWebRtc()) {
+function createTransport(role: Role, webRtc = createFakeWebRtc()) {
   const { sockets, openSocket } = createFakeSockets();
   const networkChanges = createEmitter<void>();
   const transport = createWebRtcTransport({
@@ -28,6 +27,12 @@ async function joinRoom(role: Role, webRtc = createFakeWebRtc()) {
     parseMessage: JSON.parse,
     addNetworkChangeListener: networkChanges.addListener,
   });
+  return { transport, sockets, networkChanges };
+}
+
+/** Returns a transport that is in its room and holds keys and relay credentials. */
+async function joinRoom(role: Role, webRtc = createFakeWebRtc()) {
+  const { transport, sockets, networkChanges } = createTransport(role, webRtc);
   const events: TransportEvent[] = [];
   transport.addListener((event) => events.push(event));
   transport.join('room-id', 'token');
@@ -56,6 +61,33 @@ async function joinRoom(role: Role, webRtc = createFakeWebRtc()) {
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
+
+describe('a socket that opens before join', () => {
+  it('sends join first, and then what preceded it', () => {
+    const { transport, sockets } = createTransport('owner');
+    sockets[0].onOpen();
+    transport.sendKeys(keyExchanges.owner.publicKeys);
+    transport.accept();
+    transport.join('room-id', 'token');
+    expect(sockets[0].sentMessages.map(({ type }) => type)).toEqual(['join', 'signal', 'accept']);
+  });
+
+  it('is closed when the call ends without a token', () => {
+    const { transport, sockets } = createTransport('caller');
+    sockets[0].onOpen();
+    transport.leave('busy');
+    expect(sockets[0].close).toHaveBeenCalledOnce();
+    expect(vi.getTimerCount()).toBe(0);
+  });
+
+  it('is replaced in order to deliver leave when the token arrives late', () => {
+    const { transport, sockets } = createTransport('caller');
+    transport.leave('hang-up');
+    transport.join('room-id', 'token');
+    sockets[1].onOpen();
+    expect(sockets[1].sentMessages.map(({ type }) => type)).toEqual(['join', 'leave']);
+  });
+});
 
 describe('the microphone', () => {
   it('stays closed, and no offer is made, until the frame cipher is enabled', async () => {

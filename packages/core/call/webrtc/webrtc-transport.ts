@@ -1,8 +1,10 @@
 /** The `CallTransport` of link calls: signalling through the link server, media through its relay. */
 import type { SessionKeys } from '../../crypto/key-exchange.ts';
+import type { RoomTicket } from '../../protocol/api.ts';
 import {
   isLeaseExpired,
   SIGNALLING_PATH,
+  type ClientMessage,
   type LeaveReason,
   type RelayAccess,
   type Role,
@@ -38,10 +40,12 @@ export interface WebRtcTransportOptions {
   addNetworkChangeListener: (listener: () => void) => Unsubscribe;
 }
 
+/** Connects at once, so that the socket's handshakes overlap the request for the room's token. */
 export function createWebRtcTransport(options: WebRtcTransportOptions): CallTransport {
   const { role, platform } = options;
   const emitter = createEmitter<TransportEvent>();
-  let socket: RoomSocket | null = null;
+  let socket: RoomSocket | null = connectSocket();
+  let ticket: RoomTicket | null = null;
   let peerSession: PeerSession | null = null;
   let sessionKeys: SessionKeys | null = null;
   let relay: RelayAccess | null = null;
@@ -59,7 +63,7 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
   });
   const signals = createSignalChannel({
     sendMessage: (message) => {
-      if (!isOver) socket?.send(message);
+      if (!isOver) sendMessage(message);
     },
     onPeerKeys: (publicKeys) => emitEvent({ type: 'peer-keys', publicKeys }),
     onSignal: (body) => peerSession?.receiveSignal(body),
@@ -69,6 +73,11 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
 
   function emitEvent(event: TransportEvent): void {
     if (!isOver) emitter.emit(event);
+  }
+
+  /** The server takes nothing before `join`, after which `sendJoin` repeats what was dropped. */
+  function sendMessage(message: ClientMessage): void {
+    if (ticket) socket?.send(message);
   }
 
   function releaseMedia(): void {
@@ -94,7 +103,7 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
   }
 
   function requestRelayRefresh(): void {
-    socket?.send({ type: 'refresh-relay' });
+    sendMessage({ type: 'refresh-relay' });
   }
 
   function handleConnectionState(state: string): void {
@@ -169,40 +178,43 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
     }
   }
 
-  /** Repeats all that the room may have missed while no connection was open. */
-  function sendPendingMessages(): void {
+  /** Also repeats all that the room may have missed while this side was not in it. */
+  function sendJoin(): void {
+    if (!ticket) return;
+    sendMessage({ type: 'join', ...ticket });
     if (leaveReason) {
-      socket?.send({ type: 'leave', reason: leaveReason });
+      sendLeave(leaveReason);
       return;
     }
     signals.resend();
-    if (hasAccepted) socket?.send({ type: 'accept' });
+    if (hasAccepted) sendMessage({ type: 'accept' });
   }
 
-  function startLeaveDelivery(): void {
-    if (!socket || !leaveReason) return;
-    leaveTimer = setTimeout(closeSocket, LEAVE_DELIVERY_TIMEOUT_MS);
-    sendPendingMessages();
+  function sendLeave(reason: LeaveReason): void {
+    leaveTimer ??= setTimeout(closeSocket, LEAVE_DELIVERY_TIMEOUT_MS);
+    sendMessage({ type: 'leave', reason });
+  }
+
+  function connectSocket(): RoomSocket {
+    return openRoomSocket({
+      url: options.serverUrl.replace(/^http/, 'ws') + SIGNALLING_PATH,
+      openSocket: options.openSocket,
+      parseMessage: options.parseMessage,
+      onOpen: sendJoin,
+      onMessage: handleMessage,
+      onConnectionLost: () => {
+        if (!isInRoom) return;
+        isInRoom = false;
+        emitEvent({ type: 'interrupted' });
+      },
+    });
   }
 
   return {
     join: (roomId, token) => {
-      socket = openRoomSocket({
-        url: options.serverUrl.replace(/^http/, 'ws') + SIGNALLING_PATH,
-        openSocket: options.openSocket,
-        parseMessage: options.parseMessage,
-        onOpen: () => {
-          socket?.send({ type: 'join', roomId, token });
-          sendPendingMessages();
-        },
-        onMessage: handleMessage,
-        onConnectionLost: () => {
-          if (!isInRoom) return;
-          isInRoom = false;
-          emitEvent({ type: 'interrupted' });
-        },
-      });
-      startLeaveDelivery();
+      ticket = { roomId, token };
+      socket ??= connectSocket();
+      sendJoin();
     },
     sendKeys: (publicKeys) => signals.sendKeys(publicKeys),
     setSessionKeys: (keys) => {
@@ -211,7 +223,7 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
     },
     accept: () => {
       hasAccepted = true;
-      socket?.send({ type: 'accept' });
+      sendMessage({ type: 'accept' });
     },
     publish: () => audio.publish(),
     subscribe: () => audio.subscribe(),
@@ -220,7 +232,8 @@ export function createWebRtcTransport(options: WebRtcTransportOptions): CallTran
       if (leaveReason) return;
       leaveReason = reason;
       releaseMedia();
-      startLeaveDelivery();
+      if (!ticket) closeSocket();
+      else if (socket) sendLeave(reason);
     },
     addListener: emitter.addListener,
   };
