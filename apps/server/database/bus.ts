@@ -11,7 +11,7 @@ import { describeError } from '../monitoring/describe-error.ts';
 import { getClientConfig } from './pool.ts';
 
 const CHANNEL = 'call_link_events';
-/** PostgreSQL's limit of 8,000 bytes, less the envelope. */
+/** PostgreSQL's limit of 8,000 bytes, less the sender's id. */
 const MAX_PAYLOAD_BYTES = 7_900;
 const MAX_QUEUED_EVENTS = 5_000;
 
@@ -26,11 +26,6 @@ export interface Bus<Event> {
   isConnected(): boolean;
   /** Sends the queued events first. */
   close(): Promise<void>;
-}
-
-interface Envelope<Event> {
-  senderId: string;
-  events: Event[];
 }
 
 /** Splits `serializedEvents` into consecutive groups that each fit one NOTIFY payload. */
@@ -70,10 +65,11 @@ export function createBus<Event>({
     logger.warn({ error: describeError(error) }, 'bus connection lost');
   }
 
+  /** A payload is its sender's UUID and a JSON array of events. PostgreSQL echoes it to the sender. */
   function handleNotification({ payload = '' }: pg.Notification): void {
+    if (payload.startsWith(senderId)) return;
     try {
-      const envelope = JSON.parse(payload) as Envelope<Event>;
-      if (envelope.senderId !== senderId) envelope.events.forEach((event) => events.emit(event));
+      for (const event of JSON.parse(payload.slice(senderId.length)) as Event[]) events.emit(event);
     } catch (error) {
       logger.error({ error: describeError(error) }, 'bus notification could not be handled');
     }
@@ -81,7 +77,7 @@ export function createBus<Event>({
 
   async function sendBatch(sender: pg.Client): Promise<void> {
     const payloads = groupByPayload(queue.splice(0)).map(
-      (group) => `{"senderId":"${senderId}","events":[${group.join(',')}]}`,
+      (group) => `${senderId}[${group.join(',')}]`,
     );
     try {
       await sender.query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [

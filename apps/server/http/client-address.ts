@@ -1,5 +1,6 @@
 /** Who sent a request, for fingerprints and limits. The result is never stored or logged. */
 import type { IncomingMessage } from 'node:http';
+import { isIPv4 } from 'node:net';
 import proxyAddr from '@fastify/proxy-addr';
 import ipaddr from 'ipaddr.js';
 
@@ -11,6 +12,7 @@ const ADDRESS_WITH_PORT = /^(?:([\d.]+):\d+|\[(.+)\](?::\d+)?)$/;
 /** Returns an IPv4 address, or the /64 of an IPv6 address, since one subscriber holds all of it. */
 function normalizeAddress(text: string): string | null {
   const host = text.replace(ADDRESS_WITH_PORT, '$1$2');
+  if (isIPv4(host)) return host;
   if (!ipaddr.isValid(host)) return null;
   const address = ipaddr.process(host);
   if (address instanceof ipaddr.IPv4) return address.toString();
