@@ -1,4 +1,5 @@
 import { createDatabase } from '@call-link/server/database/database.ts';
+import { compileStatement } from '@call-link/server/database/statement.ts';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { setUpConnectedCall, startFileServer } from './scenarios.ts';
@@ -16,6 +17,17 @@ test('a connection prepares a repeated statement once', async () => {
   for (const value of [1, 2, 3]) await sql`select ${value}::int`.execute(connection);
   const { rows } = await sql`select statement from pg_prepared_statements`.execute(connection);
   expect(rows).toEqual([{ statement: 'select $1::int' }]);
+});
+
+test('a compiled statement binds the parameters of each execution as values', async () => {
+  const selectText = compileStatement((builder, param) =>
+    builder.selectNoFrom(sql`${param('first')}::text || ${' '} || ${param('second')}`.as('text')),
+  );
+  const results = await Promise.all([
+    selectText(server.database, { first: 'a', second: 'b' }),
+    selectText(server.database, { first: "'; --", second: '$1' }),
+  ]);
+  expect(results).toEqual([[{ text: 'a b' }], [{ text: "'; -- $1" }]]);
 });
 
 test('a connection holds a bounded number of prepared statements', async () => {

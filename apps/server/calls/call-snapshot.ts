@@ -1,6 +1,7 @@
 import type { RoomStatus } from '@call-link/core/protocol/signalling.ts';
 import { sql } from 'kysely';
 import type { Queries } from '../database/database.ts';
+import { compileStatement, type GetPlaceholder } from '../database/statement.ts';
 import type { CallRow } from '../database/tables.ts';
 import type { RelayEndpoint } from '../relay/relay.ts';
 
@@ -32,12 +33,12 @@ export function createDeletedSnapshot(id: string): CallSnapshot {
   };
 }
 
+const selectSnapshotRow = compileStatement((builder, param: GetPlaceholder<{ callId: string }>) =>
+  builder.selectFrom('calls').select(SNAPSHOT_COLUMNS).where('id', '=', param('callId')),
+);
+
 export async function readSnapshot(queries: Queries, callId: string): Promise<CallSnapshot> {
-  const row = await queries
-    .selectFrom('calls')
-    .select(SNAPSHOT_COLUMNS)
-    .where('id', '=', callId)
-    .executeTakeFirst();
+  const [row] = await selectSnapshotRow(queries, { callId });
   return row ? toSnapshot(row) : createDeletedSnapshot(callId);
 }
 

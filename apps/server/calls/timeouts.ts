@@ -7,7 +7,7 @@ import type { Leases } from './leases.ts';
 const IS_LIVE = sql<boolean>`ended_at is null`;
 
 /** A condition on a row of `calls`. */
-export function isLinkExpired(nowMs: number): RawBuilder<boolean> {
+export function isLinkExpired(nowMs: number | RawBuilder<number>): RawBuilder<boolean> {
   return sql`((select expires_at from links where links.id = calls.link_id) <= ${nowMs})`;
 }
 

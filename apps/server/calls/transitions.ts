@@ -6,6 +6,7 @@ import type { LeaveReason, Role } from '@call-link/core/protocol/signalling.ts';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context.ts';
 import type { Queries } from '../database/database.ts';
+import { compileStatement, type GetPlaceholder } from '../database/statement.ts';
 import { readSnapshot, SNAPSHOT_COLUMNS, toSnapshot, type CallSnapshot } from './call-snapshot.ts';
 import { endCall, type EndRule } from './end-calls.ts';
 import { LEASE_DURATION_MS } from './leases.ts';
@@ -14,15 +15,35 @@ import { isLinkExpired, listRingTimeoutRules } from './timeouts.ts';
 /** A client's own ring timer may fire this much before the server's, and it leaves as `failed`. */
 const RING_TIMER_TOLERANCE_MS = 2_000;
 
-/** Records that the phone is ringing, which turns a later "Not reachable" into "No answer". */
-export async function markOwnerJoined(queries: Queries, callId: string): Promise<CallSnapshot> {
-  const row = await queries
+const setOwnerJoined = compileStatement((builder, param: GetPlaceholder<{ callId: string }>) =>
+  builder
     .updateTable('calls')
     .set({ has_owner_joined: true })
-    .where('id', '=', callId)
+    .where('id', '=', param('callId'))
     .where('has_owner_joined', '=', false)
-    .returning(SNAPSHOT_COLUMNS)
-    .executeTakeFirst();
+    .returning(SNAPSHOT_COLUMNS),
+);
+
+const setConnected = compileStatement(
+  (builder, param: GetPlaceholder<{ callId: string; nowMs: number; deadline: number }>) =>
+    builder
+      .updateTable('calls')
+      .set({
+        state: 'connected',
+        version: sql`version + 1`,
+        deadline: param('deadline'),
+        lease_expires_at: sql`${param('nowMs')}::bigint + ${LEASE_DURATION_MS}`,
+      })
+      .where('id', '=', param('callId'))
+      .where('state', '=', 'ringing')
+      .where('deadline', '>', param('nowMs'))
+      .where(sql<boolean>`not ${isLinkExpired(param('nowMs'))}`)
+      .returning(SNAPSHOT_COLUMNS),
+);
+
+/** Records that the phone is ringing, which turns a later "Not reachable" into "No answer". */
+export async function markOwnerJoined(queries: Queries, callId: string): Promise<CallSnapshot> {
+  const [row] = await setOwnerJoined(queries, { callId });
   return row ? toSnapshot(row) : readSnapshot(queries, callId);
 }
 
@@ -31,20 +52,8 @@ export async function acceptCall(
   callId: string,
 ): Promise<void> {
   const nowMs = clock.now();
-  const row = await database
-    .updateTable('calls')
-    .set({
-      state: 'connected',
-      version: sql`version + 1`,
-      deadline: nowMs + config.limits.maxCallDurationMs,
-      lease_expires_at: nowMs + LEASE_DURATION_MS,
-    })
-    .where('id', '=', callId)
-    .where('state', '=', 'ringing')
-    .where('deadline', '>', nowMs)
-    .where(sql<boolean>`not ${isLinkExpired(nowMs)}`)
-    .returning(SNAPSHOT_COLUMNS)
-    .executeTakeFirst();
+  const deadline = nowMs + config.limits.maxCallDurationMs;
+  const [row] = await setConnected(database, { callId, nowMs, deadline });
   const call = row ? toSnapshot(row) : await readSnapshot(database, callId);
   bus.publish({ type: 'call-changed', call });
 }

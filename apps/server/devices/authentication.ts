@@ -9,6 +9,7 @@ import {
 } from '@call-link/core/crypto/signed-request.ts';
 import { base64, base64urlnopad } from '@scure/base';
 import type { ServerContext } from '../context.ts';
+import { compileStatement, type GetPlaceholder } from '../database/statement.ts';
 import type { DeviceRow } from '../database/tables.ts';
 import { ApiError } from '../http/api-error.ts';
 
@@ -38,6 +39,25 @@ export interface Signer {
   device: DeviceRow | null;
 }
 
+/** One round trip stores the nonce and reads the device. A known nonce yields no row. */
+const storeNonceAndSelectDevice = compileStatement(
+  (builder, param: GetPlaceholder<{ publicKey: string; nonce: string; expiresAt: number }>) =>
+    builder
+      .with('new_nonce', (queries) =>
+        queries
+          .insertInto('request_nonces')
+          .values({ nonce: param('nonce'), expires_at: param('expiresAt') })
+          .onConflict((conflict) => conflict.doNothing())
+          .returning('nonce'),
+      )
+      .selectFrom('new_nonce')
+      .leftJoin('devices', (join) =>
+        join.on('devices.identity_public_key', '=', param('publicKey')),
+      )
+      .select(DEVICE_COLUMNS)
+      .$castTo<DeviceRow | { id: null }>(),
+);
+
 function isSignatureValid(content: RequestContent, signature: RequestSignature): boolean {
   const publicKey = createPublicKey({
     format: 'jwk',
@@ -56,24 +76,12 @@ export async function authenticateRequest(
   if (Math.abs(signature.timeMs - clock.now()) > MAX_CLOCK_SKEW_MS)
     throw new ApiError('clock-skew');
 
-  // One round trip stores the nonce and reads the device. A known nonce yields no row.
   const publicKey = base64.encode(signature.publicKey);
-  const row = await database
-    .with('new_nonce', (queries) =>
-      queries
-        .insertInto('request_nonces')
-        .values({
-          nonce: base64.encode(signature.nonce),
-          expires_at: signature.timeMs + NONCE_RETENTION_MS,
-        })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('nonce'),
-    )
-    .selectFrom('new_nonce')
-    .leftJoin('devices', (join) => join.on('devices.identity_public_key', '=', publicKey))
-    .select(DEVICE_COLUMNS)
-    .$castTo<DeviceRow | { id: null }>()
-    .executeTakeFirst();
+  const [row] = await storeNonceAndSelectDevice(database, {
+    publicKey,
+    nonce: base64.encode(signature.nonce),
+    expiresAt: signature.timeMs + NONCE_RETENTION_MS,
+  });
   if (!row) throw new ApiError('replayed-request');
   return { publicKey, device: row.id === null ? null : row };
 }
