@@ -1,5 +1,5 @@
 import type Joi from 'joi';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { LIFETIME_OPTIONS_SEC } from '../links/lifetime.ts';
 import { getDefaultQuietHours } from '../links/presets.ts';
 import {
@@ -24,6 +24,13 @@ describe('linkNameSchema', () => {
 
   it('refuses 41 characters', () => {
     expect(getError(linkNameSchema, 'a'.repeat(41))).toBe('Use a name of 40 characters or fewer.');
+  });
+
+  it('refuses a very long name without normalizing it', () => {
+    const normalize = vi.spyOn(String.prototype, 'normalize');
+    onTestFinished(() => normalize.mockRestore());
+    expect(getError(linkNameSchema, `a${'\u0301\u0316'.repeat(8_000)}`)).toContain('40 characters');
+    expect(normalize).not.toHaveBeenCalled();
   });
 
   it.each(['', '   '])('refuses the empty name %j', (name) => {
@@ -56,6 +63,7 @@ describe('quietHoursSchema', () => {
     [{ end: '22:00' }, 'Choose different start and end times.'],
     [{ days: [] }, 'Choose at least one day.'],
     [{ days: [7] }, 'less than or equal to 6'],
+    [{ days: [0, 1, 2, 3, 4, 5, 6, 0, 'never checked'] }, 'at most 7 items'],
     [{ start: '24:00' }, 'HH:mm'],
     [{ timezone: 'Mars/Olympus' }, 'Choose a known time zone'],
   ])('refuses %j', (change, expectedMessage) => {

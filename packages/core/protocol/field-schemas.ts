@@ -24,8 +24,12 @@ export const tokenSchema = Joi.string()
 export const timestampSchema = Joi.number().integer().min(0);
 export const counterSchema = Joi.number().integer().min(0).max(1_000_000);
 
+/** Unicode normalization takes quadratic time on combining marks, so longer text is not tried. */
+const MAX_RAW_NAME_LENGTH = 10 * MAX_NAME_LENGTH;
+
 /** Its output is the normalized name. joi's own `max` counts UTF-16 units, not code points. */
 export const linkNameSchema = Joi.string()
+  .max(MAX_RAW_NAME_LENGTH)
   .custom((text: string, helpers) => {
     const name = normalizeName(text);
     if (name === '') return helpers.error('string.empty');
@@ -54,14 +58,17 @@ const timezoneSchema = Joi.string()
   )
   .messages({ '*': 'Choose a known time zone, such as Europe/Berlin.' });
 
+const weekdaySchema = Joi.number().integer().min(0).max(6).optional();
+
 export const quietHoursSchema = Joi.object<QuietHours, true>({
   enabled: Joi.boolean(),
   start: timeOfDaySchema,
   end: timeOfDaySchema
     .invalid(Joi.ref('start'))
     .messages({ 'any.invalid': 'Choose different start and end times.' }),
+  // `ordered` stops at the eighth item. `items` would check all of a long list before its length.
   days: Joi.array()
-    .items(Joi.number().integer().min(0).max(6).optional())
+    .ordered(...Array.from({ length: 7 }, () => weekdaySchema))
     .min(1)
     .unique()
     .messages({ 'array.min': 'Choose at least one day.' }),

@@ -9,7 +9,7 @@ export const MAX_CALL_DURATION_MS = 4 * 60 * 60_000;
 /** A client sends `ping` after this long without a message from the server. */
 export const PING_INTERVAL_MS = 1_250;
 /**
- * The same while voice arrives, which already shows that the network works. A lease that counts
- * from such a ping still outlasts `RECONNECT_TIMEOUT_MS`.
+ * The same while voice arrives, which already shows that the network works. The owner's pings renew
+ * the call's 25-second lease, which thus outlasts an outage of 20 seconds.
  */
 export const MAX_PING_INTERVAL_MS = 4_000;
