@@ -45,6 +45,8 @@ export interface CallSide {
 
 export interface RelayedCall {
   readonly sides: Record<Role, CallSide>;
+  /** Of the client that made the call's first allocation. */
+  readonly networkKey: string;
   isConnected: boolean;
   /** When the call was last seen to hold an allocation. */
   lastAllocatedAtMs: number;

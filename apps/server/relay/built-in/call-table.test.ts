@@ -229,3 +229,30 @@ describe('the cap on allocations per side', () => {
     ]);
   });
 });
+
+describe('an address at maxCallsPerAddress', () => {
+  async function fillQuota() {
+    const relay = createInMemoryRelay({ maxCallsPerAddress: 1 });
+    await relay.connectClient('caller').allocate();
+    return relay;
+  }
+
+  it('is refused a new call', async () => {
+    const client = (await fillQuota()).connectClient('caller', { callId: 'new-call' });
+    await expect(client.allocate()).rejects.toThrow('TURN error 486');
+  });
+
+  it('can still join a call that another address has started', async () => {
+    const relay = await fillQuota();
+    await relay.connectClient('caller', { callId: 'new-call', ip: '127.0.0.2' }).allocate();
+    const client = relay.connectClient('owner', { callId: 'new-call' });
+    await expect(client.allocate()).resolves.toHaveProperty('port');
+  });
+
+  it('can start a call once its earlier one has ended', async () => {
+    const relay = await fillQuota();
+    relay.setCallState('ended');
+    const client = relay.connectClient('caller', { callId: 'new-call' });
+    await expect(client.allocate()).resolves.toHaveProperty('port');
+  });
+});

@@ -27,11 +27,12 @@ interface RetainedState {
   serverTimeMs: number;
 }
 
-type Admission = { outcome: 'admitted'; call: RelayedCall } | { outcome: 'ended' | 'full' };
+type Admission =
+  { outcome: 'admitted'; call: RelayedCall } | { outcome: 'ended' | 'full' | 'over-quota' };
 
 export interface CallTable {
   /** Returns the call, and adds it to the table if it is new. */
-  admitCall(callId: string): Admission;
+  admitCall(callId: string, networkKey: string): Admission;
   setCallState(callId: string, state: RelayCallState, serverTimeMs: number): void;
   listCalls(): RelayCallActivity[];
   getCounts(): { callCount: number; allocationCount: number };
@@ -59,12 +60,13 @@ export function createCallTable(options: {
     if (hasCapacity !== hadCapacity) onCapacityChange(hasCapacity);
   }
 
-  function addCall(callId: string): RelayedCall {
+  function addCall(callId: string, networkKey: string): RelayedCall {
     const nowMs = getMonotonicMs();
     const createSide = (role: Role): CallSide =>
       createCallSide(role, createTokenBucket(limits.maxBytesPerSecondPerSide, nowMs));
     const call: RelayedCall = {
       sides: { caller: createSide('caller'), owner: createSide('owner') },
+      networkKey,
       isConnected: retainedStates.get(callId)?.state === 'connected',
       lastAllocatedAtMs: nowMs,
     };
@@ -77,6 +79,10 @@ export function createCallTable(options: {
     listAllocations(call).forEach(removeAllocation);
     calls.delete(callId);
     updateCapacity();
+  }
+
+  function countNetworkCalls(networkKey: string): number {
+    return [...calls.values()].filter((call) => call.networkKey === networkKey).length;
   }
 
   function hasEnded(callId: string): boolean {
@@ -92,11 +98,15 @@ export function createCallTable(options: {
   }
 
   return {
-    admitCall(callId) {
+    admitCall(callId, networkKey) {
       if (hasEnded(callId)) return { outcome: 'ended' };
       const call = calls.get(callId);
-      if (!call && calls.size >= limits.maxCalls) return { outcome: 'full' };
-      return { outcome: 'admitted', call: call ?? addCall(callId) };
+      if (call) return { outcome: 'admitted', call };
+      if (calls.size >= limits.maxCalls) return { outcome: 'full' };
+      if (countNetworkCalls(networkKey) >= limits.maxCallsPerAddress) {
+        return { outcome: 'over-quota' };
+      }
+      return { outcome: 'admitted', call: addCall(callId, networkKey) };
     },
 
     setCallState(callId, state, serverTimeMs) {

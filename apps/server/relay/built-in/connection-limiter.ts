@@ -1,12 +1,14 @@
-/** Bounds the number of TCP and TLS connections, and how long one stays open unauthenticated. */
+/** Bounds TCP and TLS connections: their number, their requests and their unauthenticated time. */
 import type { Socket } from 'node:net';
+import { createLocalRateLimiter } from '../../limits/local-rate-limiter.ts';
 import type { RelayLimits } from './limits.ts';
-
-const IPV6_PREFIX_BYTES = 8;
+import { getNetworkKey } from './network-key.ts';
 
 export interface ConnectionSlot {
   markAuthenticated(): void;
   markUnauthenticated(): void;
+  /** Closes the connection if its address is past `maxRequestsPerSecondPerAddress`. */
+  countRequest(): void;
 }
 
 export interface ConnectionLimiter {
@@ -19,6 +21,10 @@ export function createConnectionLimiter(limits: RelayLimits): ConnectionLimiter 
   /** Ordered from oldest to newest. */
   const unauthenticatedSockets = new Map<Socket, { network: string; timer: NodeJS.Timeout }>();
   const unauthenticatedCounts = new Map<string, number>();
+  const requestLimiter = createLocalRateLimiter({
+    rate: { count: limits.maxRequestsPerSecondPerAddress, windowSec: 1 },
+    clock: { now: () => performance.now() },
+  });
 
   function adjustCount(network: string, difference: 1 | -1): void {
     const count = (unauthenticatedCounts.get(network) ?? 0) + difference;
@@ -53,7 +59,7 @@ export function createConnectionLimiter(limits: RelayLimits): ConnectionLimiter 
 
   return {
     admitSocket(socket, ip) {
-      const network = ip.subarray(0, IPV6_PREFIX_BYTES).toString('hex');
+      const network = getNetworkKey(ip);
       if (isNetworkFull(network)) return null;
       if (sockets.size >= limits.maxConnections) {
         // Evicting keeps silent connections from locking real clients out.
@@ -70,6 +76,9 @@ export function createConnectionLimiter(limits: RelayLimits): ConnectionLimiter 
         markUnauthenticated() {
           if (socket.destroyed || isNetworkFull(network)) closeSocket(socket);
           else startTimeout(socket, network);
+        },
+        countRequest() {
+          if (requestLimiter.consume(network) !== null) closeSocket(socket);
         },
       };
     },

@@ -13,6 +13,7 @@ import { startBuiltInRelay } from './start-relay.ts';
 
 const HOUR_MS = 3_600_000;
 const SECRET = 'relay-test-secret';
+const BINDING_REQUEST = Buffer.from('000100002112a442b7e7a701bc34d686fa87dfae', 'hex');
 const CERTIFICATE = await createSelfSignedCertificate();
 const OTHER_CERTIFICATE = await createSelfSignedCertificate();
 let serverTimeMs = Date.UTC(2027, 0, 1);
@@ -217,6 +218,29 @@ describe('options', () => {
     await startCall(relay);
 
     await expect.poll(() => relay.listHealthyEndpoints()).toMatchObject([{ hasCapacity: false }]);
+  });
+
+  it.each(['tcp', 'tls'])(
+    'closes a %s connection that floods it with requests',
+    async (transport) => {
+      const relay = await startRelay({
+        limits: { maxRequestsPerSecondPerAddress: 20, unauthenticatedTimeoutMs: HOUR_MS },
+      });
+      const { socket } = await connectClient(relay, { transport });
+
+      socket.write(Buffer.concat(Array(100).fill(BINDING_REQUEST)));
+
+      await expect.poll(() => socket.destroyed).toBe(true);
+    },
+  );
+
+  it('does not count forwarded packets as requests', async () => {
+    const relay = await startRelay({ limits: { maxRequestsPerSecondPerAddress: 20 } });
+    const { caller, owner } = await startCall(relay, { transport: 'tcp' }, { transport: 'tcp' });
+
+    for (let index = 0; index < 100; index += 1) caller.sendChannelData(createRtpPacket());
+
+    await expect.poll(() => owner.receivedPayloads).toHaveLength(100);
   });
 
   it('times out silent TCP and TLS connections, and not those with an allocation', async () => {

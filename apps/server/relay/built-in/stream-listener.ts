@@ -46,7 +46,11 @@ function acceptSocket(tcpSocket: Socket, options: StreamListenerOptions): void {
     retain: () => slot.markAuthenticated(),
     release: () => slot.markUnauthenticated(),
   };
-  const framer = createStreamFramer((message) => turnServer.handlePacket(connection, message));
+  const framer = createStreamFramer((message) => {
+    // One chunk can hold thousands of messages.
+    if (tcpSocket.destroyed) return;
+    if (turnServer.handlePacket(connection, message) !== 'forwarded') slot.countRequest();
+  });
 
   socket.on('data', (chunk: Buffer) => {
     readBatcher.recordPacket();

@@ -21,7 +21,14 @@ import {
 import type { Credentials } from './authenticator.ts';
 import type { CallTable } from './call-table.ts';
 import type { RelayLimits } from './limits.ts';
+import { getNetworkKey } from './network-key.ts';
 import { createErrorReply, createSuccessReply, type Reply } from './reply.ts';
+
+const REFUSAL_ERROR_CODES = {
+  ended: ErrorCode.forbidden,
+  full: ErrorCode.insufficientCapacity,
+  'over-quota': ErrorCode.allocationQuotaReached,
+};
 
 export interface TurnMethods {
   createAllocation(
@@ -67,10 +74,10 @@ export function createTurnMethods(options: {
         return createErrorReply(ErrorCode.addressFamilyNotSupported);
       }
 
-      const admission = callTable.admitCall(credentials.callId);
+      const networkKey = getNetworkKey(connection.remoteAddress.ip);
+      const admission = callTable.admitCall(credentials.callId, networkKey);
       if (admission.outcome !== 'admitted') {
-        const isFull = admission.outcome === 'full';
-        return createErrorReply(isFull ? ErrorCode.insufficientCapacity : ErrorCode.forbidden);
+        return createErrorReply(REFUSAL_ERROR_CODES[admission.outcome]);
       }
       // Refusing instead would fail the ICE restart of a client whose old network has gone.
       const side = admission.call.sides[credentials.role];

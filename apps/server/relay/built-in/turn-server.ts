@@ -23,9 +23,11 @@ const MAX_PENDING_ALLOCATE_REQUESTS = 4096;
 const MIN_OPTIONAL_ATTRIBUTE_TYPE = 0x8000;
 const KNOWN_ATTRIBUTE_TYPES = new Set<number>(Object.values(AttributeType));
 
+type PacketOutcome = 'forwarded' | 'answered' | 'dropped';
+
 export interface TurnServer {
   /** Never throws, whatever `packet` holds. May modify `packet`. */
-  handlePacket(connection: ClientConnection, packet: Buffer): void;
+  handlePacket(connection: ClientConnection, packet: Buffer): PacketOutcome;
   handleDisconnect(connection: ClientConnection): void;
   getStatistics(): RelayStatistics;
 }
@@ -151,32 +153,35 @@ export function createTurnServer(options: TurnServerOptions): TurnServer {
     }
   }
 
-  /** Returns false if the packet is dropped. */
-  function dispatchPacket(connection: ClientConnection, packet: Buffer): boolean {
-    if (packet.length > MAX_MESSAGE_BYTES) return false;
+  function dispatchPacket(connection: ClientConnection, packet: Buffer): PacketOutcome {
+    if (packet.length > MAX_MESSAGE_BYTES) return 'dropped';
     const { allocation } = connection;
     if (isChannelData(packet)) {
-      return allocation !== null && forwarder.forwardChannelData(allocation, packet);
+      const isForwarded = allocation && forwarder.forwardChannelData(allocation, packet);
+      return isForwarded ? 'forwarded' : 'dropped';
     }
 
     const message = parseStunMessage(packet);
     if (message?.messageClass === MessageClass.indication && message.method === Method.send) {
-      return allocation !== null && forwarder.forwardSendIndication(allocation, message);
+      const isForwarded = allocation && forwarder.forwardSendIndication(allocation, message);
+      return isForwarded ? 'forwarded' : 'dropped';
     }
-    if (message?.messageClass !== MessageClass.request) return false;
+    if (message?.messageClass !== MessageClass.request) return 'dropped';
     if (message.method === Method.binding) {
       answerBinding(connection, message);
-      return true;
+      return 'answered';
     }
     // No client sends a bare header, and challenging one would amplify spoofed traffic the most.
-    if (message.attributes.length === 0) return false;
+    if (message.attributes.length === 0) return 'dropped';
     handleTurnRequest(connection, message);
-    return true;
+    return 'answered';
   }
 
   return {
     handlePacket(connection, packet) {
-      if (!dispatchPacket(connection, packet)) droppedPacketCount += 1;
+      const outcome = dispatchPacket(connection, packet);
+      if (outcome === 'dropped') droppedPacketCount += 1;
+      return outcome;
     },
     handleDisconnect(connection) {
       connection.isAllocating = false;

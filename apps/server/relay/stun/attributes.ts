@@ -31,6 +31,7 @@ export const ErrorCode = {
   addressFamilyNotSupported: 440,
   wrongCredentials: 441,
   unsupportedTransport: 442,
+  allocationQuotaReached: 486,
   insufficientCapacity: 508,
 } as const;
 
