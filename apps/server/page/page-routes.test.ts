@@ -112,6 +112,17 @@ describe('other documents', () => {
     expect(findLink).not.toHaveBeenCalled();
   });
 
+  it('serves one document in each language and encoding that is requested', async () => {
+    await sendGet('/', { 'accept-language': 'de', 'accept-encoding': 'br' });
+    await sendGet('/', { 'accept-language': 'fr' });
+    expect(getLanguage(await sendGet('/', { 'accept-language': 'de' }))).toBe('de');
+  });
+
+  it('reads only the start of a very long Accept-Language', async () => {
+    const headers = { 'accept-language': `fr;q=0.5,${'xx,'.repeat(1_000)}de` };
+    expect(getLanguage(await sendGet('/', headers))).toBe('fr');
+  });
+
   it('answers any path, query and negotiation headers without a server error', async () => {
     const request = fc.record({
       suffix: fc.webPath(),

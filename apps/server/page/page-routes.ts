@@ -61,12 +61,19 @@ export async function registerPageRoutes(
   const build = await readPageBuild(options.directory);
   const documentHeaders = createDocumentHeaders(options.publicUrl, build.inlineHashes);
 
+  /** Documents without a link are few, and no rate limit covers them, so each is compressed once. */
+  const staticBodies = new Map<string, Buffer>();
+
   function sendDocument(reply: FastifyReply, name: DocumentName, link?: PageLink): FastifyReply {
-    const template = build.getDocument(selectLanguage(reply.request, build.languages), name);
-    const html = link ? fillPlaceholders(template, link) : template;
-    return sendEncoded(reply.headers(documentHeaders), (encoding) =>
-      encodeDocument(html, encoding),
-    );
+    const language = selectLanguage(reply.request, build.languages);
+    const template = build.getDocument(language, name);
+    return sendEncoded(reply.headers(documentHeaders), (encoding) => {
+      if (link) return encodeDocument(fillPlaceholders(template, link), encoding);
+      const key = `${language} ${name} ${encoding}`;
+      const body = staticBodies.get(key) ?? encodeDocument(template, encoding);
+      staticBodies.set(key, body);
+      return body;
+    });
   }
 
   app.get('/c/*', async (request, reply) => {
