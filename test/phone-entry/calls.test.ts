@@ -222,6 +222,15 @@ describe('after Accept', () => {
 });
 
 if (OS === 'ios') {
+  it('joins a redial that rang beside the canceled call before JavaScript listened', async () => {
+    deliverRing(await placeCall());
+    await server.hangUpCaller();
+    deliverRing(await placeCall());
+    phone.launchApp('background');
+
+    await waitForCaller({ status: 'ringing' });
+  });
+
   it('can record after Accept, even if another call has ended during the ring', async () => {
     await ringPhone();
     phone.calls.endOtherCall();

@@ -202,6 +202,44 @@ describe('a ring on a killed app', () => {
   });
 });
 
+describe('a redial after a cancel', () => {
+  /** Returns the redial. The system shows both rings, and the app is not running. */
+  async function redialKilledApp(phone, link) {
+    const cancelledCall = await ringKilledApp(phone, link);
+    cancelledCall.hangUp();
+    await expect
+      .poll(() => readServerRows('calls', 'id', cancelledCall.callId))
+      .toMatchObject([{ end_reason: 'cancelled' }]);
+    server.clock.advance(1_000);
+    const redial = await placeCall(server, link.slug);
+    await expect.poll(() => phone.callUi.calls).toHaveLength(2);
+    return redial;
+  }
+
+  test('replaces the cancelled ring while the app starts', async () => {
+    const { phone, link } = await createPhoneWithLink();
+    const redial = await redialKilledApp(phone, link);
+    const launch = phone.launchApp();
+    phone.callUi.emitEvent({ type: 'incoming', call: phone.callUi.getLastCall() });
+    await launch;
+
+    await waitForCallStatus(redial, 'ringing');
+    expect(phone.callUi.calls.map(({ endReason }) => endReason)).toEqual(['unanswered', null]);
+  });
+
+  test("keeps ringing when the cancelled call's push arrives after its own", async () => {
+    const { phone, link } = await createPhoneWithLink();
+    const cancelledCall = await missCallOffline(phone, link);
+    phone.network.setOnline(true);
+    server.clock.advance(1_000);
+    const redial = await ringPhone(link);
+
+    phone.callUi.showRing(findRingPush(cancelledCall.callId));
+
+    expect(getCallsState(phone).currentCall.callId).toBe(redial.callId);
+  });
+});
+
 describe('a push that is 5 minutes late', () => {
   async function createLatePush() {
     const { phone, link } = await createPhoneWithLink();

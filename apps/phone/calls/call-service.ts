@@ -84,6 +84,15 @@ export function createCallService(parts: CallServiceParts): CallService {
     store.setState({ currentCall, failure: null });
   }
 
+  /**
+   * The server admits one call at a time, so a later ring proves that the earlier one has ended.
+   * A phone that is still starting has not been told yet, and would answer a redial with "busy".
+   */
+  function endEarlierRing({ deadline }: CallRingPush): void {
+    if (!latestCall || latestCall.getState().hasTalked) return;
+    if (latestCall.ring.deadline < deadline) latestCall.call.abort('no-answer');
+  }
+
   function startRing(pushedRing: CallRingPush, systemCall: SystemCallHandle): RingHandler | null {
     const link = linkStore.getLink(pushedRing.linkId);
     if (!link) {
@@ -95,6 +104,7 @@ export function createCallService(parts: CallServiceParts): CallService {
     }
 
     const ring = { ...pushedRing, linkName: link.name };
+    endEarlierRing(ring);
     const linkCall = startLinkCall(ring, systemCall, parts);
     const releaseLine = line.tryAcquire();
     if (!releaseLine) {

@@ -31,6 +31,8 @@ export function createCallLibraryMock(os: AppProcess['os']) {
     isSpeakerOn: false,
   };
   let answerRequestId: string | null = null;
+  /** On iOS the library stores each ring that CallKit takes, and returns only the oldest. */
+  const laterSessions: Calls.CallSession[] = [];
 
   function getSession() {
     if (!state.session) throw new Error('The system shows no call');
@@ -50,7 +52,7 @@ export function createCallLibraryMock(os: AppProcess['os']) {
 
   function removeSession(id: string) {
     if (state.session?.id !== id) return;
-    state.session = null;
+    state.session = laterSessions.shift() ?? null;
     state.isSpeakerOn = false;
     events.removed.emit({ id, meta });
     setAudioActive(false);
@@ -67,7 +69,8 @@ export function createCallLibraryMock(os: AppProcess['os']) {
       isMuted: false,
       isOnHold: false,
     };
-    state.session = session;
+    if (os === 'ios' && state.session) laterSessions.push(session);
+    else state.session = session;
     state.label = envelope.caller.displayName;
     state.audioCategory = 'playAndRecord';
     events.added.emit({ session, meta });

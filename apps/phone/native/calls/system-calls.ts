@@ -58,13 +58,16 @@ export function createSystemCalls(): SystemCalls {
 
   /** An event is `flushed` if the library queued it while JavaScript was still starting. */
   function subscribe(emit: (event: SystemCallEvent) => void): { remove(): void }[] {
+    function emitActiveCall(): void {
+      void getActiveCall().then((call) => call && emit({ type: 'incoming', call }));
+    }
+
     return [
       Calls.addCallSessionAddedListener(({ session }) => {
         emit({ type: 'incoming', call: convertSession(session) });
       }),
       Calls.addIncomingCallReportedListener(({ meta }) => {
-        if (!meta.flushed) return;
-        void getActiveCall().then((call) => call && emit({ type: 'incoming', call }));
+        if (meta.flushed) emitActiveCall();
       }),
       Calls.addCallAnsweredListener(({ id, requestId }) => {
         answerRequestIds.set(id, requestId);
@@ -77,6 +80,8 @@ export function createSystemCalls(): SystemCalls {
       Calls.addCallSessionRemovedListener(({ id }) => {
         answerRequestIds.delete(id);
         emit({ type: 'removed', id });
+        // iOS can hold two rings from before JavaScript started, and only the oldest can be read.
+        emitActiveCall();
       }),
       Calls.addSetMutedActionListener(({ id, isMuted }) => {
         emit({ type: 'mute-changed', id, isMuted });
