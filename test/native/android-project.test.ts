@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import configPlugins from 'expo/config-plugins.js';
 import { beforeAll, expect, it } from 'vitest';
-import { PHONE_DIRECTORY, runAutolinking } from './support/expo-cli.ts';
+import { APP_ID, PHONE_DIRECTORY, runAutolinking } from './support/expo-cli.ts';
 import { prebuildProject } from './support/prebuild.ts';
 
 const { readAndroidManifestAsync } = configPlugins.AndroidConfig.Manifest;
@@ -119,6 +119,13 @@ it('declares the receiver that marks a countdown as expired, for no other app', 
     getName(element).endsWith('.CountdownExpiryReceiver'),
   );
   expect(receiver.$['android:exported']).toBe('false');
+});
+
+it('keeps an Answer intent that reaches the main activity before JavaScript has started', () => {
+  const activityPath = `app/src/main/java/${APP_ID.replaceAll('.', '/')}/MainActivity.kt`;
+  expect(project.readFile(activityPath)).toMatch(
+    /ReactActivity\(\) \{\s*override fun onNewIntent[^}]*setIntent\(intent\)\s*super\.onNewIntent/,
+  );
 });
 
 it('allows no backups', () => {

@@ -3,6 +3,7 @@ import { RING_TIMEOUT_MS } from '@call-link/core/protocol/timeouts.ts';
 import type { ExpoConfig } from 'expo/config';
 import { withInfoPlist } from 'expo/config-plugins';
 import { DARK_COLORS, LIGHT_COLORS } from '../ui/theme.ts';
+import { withAnswerIntent } from './answer-intent.ts';
 import { withBackgroundLaunch } from './background-launch.ts';
 import type { BuildSettings } from './build-settings.ts';
 import { withNearbyTalk } from './nearby.ts';
@@ -145,5 +146,5 @@ export function createExpoConfig(settings: BuildSettings, assetDirectory: string
     plugins: listPlugins(settings, assetDirectory),
     extra: { linkServer: settings.linkServer, eas: { projectId: settings.easProjectId } },
   };
-  return withNearbyTalk(withBackgroundLaunch(withoutCallIntents(config)));
+  return withNearbyTalk(withAnswerIntent(withBackgroundLaunch(withoutCallIntents(config))));
 }
