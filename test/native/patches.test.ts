@@ -64,7 +64,7 @@ it.each(patchNames)('%s starts with its reason', (name) => {
 it.each(patchedPackageNames)('%s has no prebuilt native copy', (packageName) => {
   const prebuiltPaths = [
     join(packageName, 'local-maven-repo'),
-    join(packageName, 'spm.config.json'),
+    join(packageName, 'prebuilds'),
     join('expo-modules-autolinking/external-configs/ios', packageName),
   ].map((path) => join(ROOT_DIRECTORY, 'node_modules', path));
   expect(prebuiltPaths.filter((path) => existsSync(path))).toEqual([]);
