@@ -6,6 +6,7 @@ import {
   createOwnerPhone,
   getDeviceId,
   HOUR_MS,
+  MINUTE_MS,
   readServerRows,
   requestRing,
   ringPhone,
@@ -46,4 +47,24 @@ test('a long countdown is not restarted, because only iOS ends one', async () =>
   await expect.poll(phone.lockScreen.listActivities).toHaveLength(1);
   await advanceTime(phone, 7 * HOUR_MS);
   expect(phone.listOperations('liveActivities.start')).toHaveLength(1);
+});
+
+test.each([
+  ['that keeps running', () => Promise.resolve()],
+  ['that starts after the expiry', (phone) => phone.launchApp()],
+])('deleting a link cancels its pending "Expired", in an app %s', async (_, prepareApp) => {
+  const { phone, link } = await createAndroidPhoneWithLink();
+  await expect.poll(phone.lockScreen.listActivities).toHaveLength(1);
+  const [activityId] = phone.lockScreen.activitiesById.keys();
+  await advanceTime(phone, 31 * MINUTE_MS);
+  // The system removes the countdown at zero.
+  phone.lockScreen.activitiesById.clear();
+  await prepareApp(phone);
+  await phone.services.syncNow();
+
+  await phone.services.links.deleteLink(link.id);
+
+  await expect
+    .poll(() => phone.listOperations('liveActivities.end'))
+    .toMatchObject([{ parameters: [activityId] }]);
 });

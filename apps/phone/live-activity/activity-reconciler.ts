@@ -36,6 +36,8 @@ interface ActivityReconcilerParts {
 export function startActivityReconciler(parts: ActivityReconcilerParts): void {
   const { os, liveActivities, lifecycle, database, clock, linkStore, calls, permissions } = parts;
   const contentsByActivityId = new Map<string, LiveActivityContent>();
+  /** Outlives the stored activities, which are erased with their links. */
+  const activityIdsByLinkId = new Map<string, string>();
 
   function reportFailure(error: unknown): void {
     parts.reportError('live-activity-failed', error);
@@ -75,6 +77,7 @@ export function startActivityReconciler(parts: ActivityReconcilerParts): void {
     const content = getContent(link);
     const activityId = await liveActivities.start(content);
     contentsByActivityId.set(activityId, content);
+    activityIdsByLinkId.set(link.id, activityId);
     await saveActivity(database, { linkId: link.id, activityId, startedAt: nowMs });
   }
 
@@ -83,6 +86,18 @@ export function startActivityReconciler(parts: ActivityReconcilerParts): void {
     if (shallow(content, contentsByActivityId.get(activityId))) return;
     await liveActivities.update(activityId, content);
     contentsByActivityId.set(activityId, content);
+  }
+
+  /** These need `end` even if they are not listed, or Android would still post their "Expired". */
+  function takeDeletedLinkActivityIds(storedActivities: StoredActivity[]): string[] {
+    for (const { linkId, activityId } of storedActivities) {
+      activityIdsByLinkId.set(linkId, activityId);
+    }
+    const deletedEntries = [...activityIdsByLinkId].filter(
+      ([linkId]) => !linkStore.getLink(linkId),
+    );
+    for (const [linkId] of deletedEntries) activityIdsByLinkId.delete(linkId);
+    return deletedEntries.map(([, activityId]) => activityId);
   }
 
   const reconcileActivities = coalesceRuns(async () => {
@@ -101,8 +116,9 @@ export function startActivityReconciler(parts: ActivityReconcilerParts): void {
       keptIdsByLinkId.set(link.id, activity.activityId);
     }
 
-    const keptIds = new Set(keptIdsByLinkId.values());
-    for (const activityId of runningIds.filter((id) => !keptIds.has(id))) {
+    const obsoleteIds = new Set([...runningIds, ...takeDeletedLinkActivityIds(storedActivities)]);
+    for (const activityId of keptIdsByLinkId.values()) obsoleteIds.delete(activityId);
+    for (const activityId of obsoleteIds) {
       contentsByActivityId.delete(activityId);
       await liveActivities.end(activityId).catch(reportFailure);
     }
