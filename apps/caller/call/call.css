@@ -14,6 +14,14 @@
   }
 }
 
+/*
+ * A reply or focused button that scrolls into view must clear the sticky `.controls`. This is their
+ * height with a two-line label.
+ */
+html {
+  scroll-padding-bottom: calc(3.25rem + 50px);
+}
+
 /* Picking a language loads a new page, which would end the call. */
 [data-phase='waiting'] footer,
 [data-phase='talking'] footer {
