@@ -103,6 +103,15 @@ describe('forwarding', () => {
     expect(owner.receivedPackets.at(-1)).toEqual(message);
   });
 
+  it('drops a packet whose frame is too short to decrypt', async () => {
+    const { caller, owner, ownerAddress } = await relay.startCall('connected');
+
+    caller.sendChannelData(createRtpPacket(52));
+    caller.sendIndication(ownerAddress, createRtpPacket(52));
+
+    expect(owner.receivedPayloads).toEqual([]);
+  });
+
   it('drops an oversized packet', async () => {
     const { caller, owner } = await relay.startCall('connected');
 
@@ -124,14 +133,14 @@ describe('forwarding', () => {
     const { caller } = await relay.startCall('connected');
 
     caller.sendChannelData(createRtpPacket(100));
-    caller.sendChannelData(createRtpPacket(50));
+    caller.sendChannelData(createRtpPacket(60));
     caller.sendChannelData(createRtpPacket(70), 0x4001);
 
     expect(relay.getStatistics()).toEqual({
       callCount: 1,
       allocationCount: 2,
       forwardedPacketCount: 2,
-      forwardedByteCount: 150,
+      forwardedByteCount: 160,
       droppedPacketCount: 1,
     });
   });

@@ -17,6 +17,7 @@ import {
 } from '../stun/message.ts';
 import { findPeer, type Allocation } from './allocation.ts';
 import { isHandshakePacket, isSelectedPairTraffic } from './gate.ts';
+import { hasShortFrame } from './short-frame.ts';
 
 /** Charged on top of each payload, so that the bandwidth cap bounds the packet rate too. */
 const PACKET_OVERHEAD_BYTES = 64;
@@ -54,6 +55,7 @@ export function createForwarder(getMonotonicMs: () => number): Forwarder {
     if (isSelectedPairTraffic(firstByte)) side.selectedAllocation = sender;
 
     if (!call.isConnected && !isHandshakePacket(bytes.subarray(payloadOffset))) return false;
+    if (hasShortFrame(bytes, payloadOffset)) return false;
     const payloadLength = bytes.length - payloadOffset;
     if (!side.bandwidth.tryConsume(payloadLength + PACKET_OVERHEAD_BYTES, nowMs)) return false;
 
