@@ -55,6 +55,19 @@ test('the five emoji stand in one row at 320 pixels', async ({ link, openCaller 
   expect(topEdges).toEqual(Array(5).fill(topEdges[0]));
 });
 
+test('the main button does not cover a reply at 200% text size', async ({ link, openCaller }) => {
+  const { page } = await openCaller(`${link.url}?lang=de`, {
+    contextOptions: { viewport: SMALL_VIEWPORT },
+  });
+  const renderState = await installStateRenderer(page);
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await renderState(PAGE_STATES['reply-try-later']);
+
+  const replyBox = await page.locator('.reply').boundingBox();
+  const controlsBox = await page.locator('.controls').boundingBox();
+  expect(replyBox.y + replyBox.height).toBeLessThanOrEqual(controlsBox.y);
+});
+
 for (const [language, colorScheme] of [
   ['en', 'light'],
   ['ar', 'dark'],
