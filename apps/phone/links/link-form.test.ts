@@ -105,6 +105,9 @@ describe('quiet hours', () => {
     [{ days: [] }, 'at least one day'],
     [{ timezone: 'Mars/Olympus' }, 'large city'],
     [{ timezone: ' ' }, 'large city'],
+    [{ timezone: 'BST' }, 'large city'],
+    [{ timezone: 'est' }, 'large city'],
+    [{ timezone: 'USA' }, 'several time zones'],
     [{ timezone: 'Australia' }, 'several time zones'],
   ])('with %j are refused', (changes, expectedText) => {
     expect(validateQuietHours({ ...quietHours, ...changes }).error).toContain(expectedText);
@@ -120,6 +123,7 @@ describe('quiet hours', () => {
     ['Japan', 'Asia/Tokyo'],
     ['Paris, France', 'Europe/Paris'],
     ['Europe/Kiev', 'Europe/Kiev'],
+    ['U.K.', 'Europe/London'],
     ['UTC', 'UTC'],
   ])('read the time zone %j as %s', (timezone, expected) => {
     expect(validateQuietHours({ ...quietHours, timezone }).value?.timezone).toBe(expected);

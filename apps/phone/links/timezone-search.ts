@@ -5,6 +5,12 @@ import { rawTimeZones } from '@vvo/tzdb';
 /** This many rows fit between the field and the keyboard on a small phone. */
 const MAX_SUGGESTION_COUNT = 3;
 
+const ABBREVIATIONS_BY_COUNTRY_CODE: Record<string, string[]> = {
+  AE: ['UAE'],
+  GB: ['UK'],
+  US: ['US', 'USA'],
+};
+
 interface City {
   /** "Berlin, Germany". */
   label: string;
@@ -23,11 +29,13 @@ function toSearchKey(text: string): string {
 }
 
 function createCities(): City[] {
-  return rawTimeZones.flatMap(({ name: timezone, mainCities, countryName }) => {
+  return rawTimeZones.flatMap(({ name: timezone, mainCities, countryName, countryCode }) => {
     const cityInZoneName = timezone.replace(/.*\//, '').replaceAll('_', ' ');
+    const abbreviations = ABBREVIATIONS_BY_COUNTRY_CODE[countryCode] ?? [];
     return [...mainCities, cityInZoneName].filter(Boolean).map((cityName) => {
       const label = `${cityName}, ${countryName}`;
-      return { label, timezone, searchKeys: [cityName, countryName, label].map(toSearchKey) };
+      const searchKeys = [cityName, countryName, label, ...abbreviations].map(toSearchKey);
+      return { label, timezone, searchKeys };
     });
   });
 }
@@ -44,12 +52,14 @@ export function findTimezones(text: string): string[] {
   const listedZone = rawTimeZones.find(({ name }) => name.toLowerCase() === lowerCaseName);
   if (listedZone) return [listedZone.name];
   // tzdb lists one name for each set of rules. Others, such as Europe/Kiev, are valid too.
-  const typedZones = isValidTimezone(typedName) ? [typedName] : [];
-  if (typedName.includes('/')) return typedZones;
+  // Intl also takes ambiguous abbreviations, and would read BST as Bangladesh, so they are not tried.
+  if (typedName.includes('/') || ['utc', 'gmt'].includes(lowerCaseName)) {
+    return isValidTimezone(typedName) ? [typedName] : [];
+  }
 
   const searchKey = toSearchKey(text);
   const cities = getCities().filter(({ searchKeys }) => searchKeys.includes(searchKey));
-  return cities.length > 0 ? [...new Set(cities.map(({ timezone }) => timezone))] : typedZones;
+  return [...new Set(cities.map(({ timezone }) => timezone))];
 }
 
 /** Returns cities whose name or country starts with `text`, one for each zone. */
