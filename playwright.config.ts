@@ -10,8 +10,8 @@ export default defineConfig({
   globalSetup: './test/browser/support/global-setup.ts',
   outputDir: `test-results/${process.env.BROWSER_RUN_ID}`,
   fullyParallel: true,
-  // One more than two cores, since tests of outages and timeouts mostly wait.
-  workers: 3,
+  // Twice the two cores that the tests must fit, since tests of outages and timeouts mostly wait.
+  workers: 4,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
