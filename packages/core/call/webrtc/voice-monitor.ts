@@ -1,7 +1,7 @@
 /** Reports that the other side's audio is still arriving, which WebRTC has no event for. */
 import type { AudioTransceiver, Closeable } from './platform.ts';
 
-/** Opus sends a packet about every 400 ms even in silence, so each interval has one. */
+/** In silence Opus sends few packets, and some intervals have none. */
 export const VOICE_CHECK_INTERVAL_MS = 500;
 
 /** Calls `onVoiceReceived` after each interval in which a packet arrived. */
