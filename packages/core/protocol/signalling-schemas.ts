@@ -22,7 +22,10 @@ function createMessageParser<Message extends { type: string }>(
   options: Joi.ValidationOptions,
 ): (text: string) => Message | null {
   const schemasByType = new Map<unknown, Joi.ObjectSchema<Message>>();
+  /** The types without fields. Most messages of a call are these, `ping` and `pong`. */
+  const typesByText = new Map<string, string>();
   for (const [type, keys] of Object.entries<Joi.SchemaMap>(keysByType)) {
+    if (Object.keys(keys).length === 0) typesByText.set(JSON.stringify({ type }), type);
     schemasByType.set(
       type,
       Joi.object<Message>()
@@ -32,6 +35,9 @@ function createMessageParser<Message extends { type: string }>(
   }
 
   return (text) => {
+    const type = typesByText.get(text);
+    if (type) return { type } as Message;
+
     let json: { type?: unknown } | null;
     try {
       json = JSON.parse(text) as typeof json;
