@@ -1,6 +1,6 @@
 /** Starts and kills the app. Only a page load stops all of its timers, sockets and state. */
 import { startApp } from '@call-link/phone/start-app.tsx';
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import { createStore } from 'zustand/vanilla';
 import { createDevPlatform } from '../platform.ts';
 import { addSwitchListener, switches } from './switches.ts';
@@ -15,7 +15,9 @@ export const appProcess = createStore<AppProcess>(() => ({ status: 'stopped' }))
 
 function launchApp(): void {
   if (appProcess.getState().status !== 'stopped') return;
-  appProcess.setState({ status: 'running', App: startApp(createDevPlatform()) }, true);
+  // As on a phone, a change to the system's screens must not render the app again.
+  const App = memo(startApp(createDevPlatform()));
+  appProcess.setState({ status: 'running', App }, true);
 }
 
 function stopApp(): void {
