@@ -19,6 +19,8 @@ export interface TcpProxy {
   setTarget(target: NetConnectOpts): void;
   /** Counts every connection forwarded so far. */
   getConnectionCount(): number;
+  /** Counts the connections that `idleTimeoutMs` has closed. */
+  getIdleTimeoutCount(): number;
   /** Closes every connection, and each new one at once. */
   cut(): void;
   /** Forwards nothing and closes nothing, like a path that drops every packet. */
@@ -48,6 +50,7 @@ export async function startTcpProxy(
   let mode: 'forward' | 'cut' | 'blackhole' = 'forward';
   let target = initialTarget;
   let connectionCount = 0;
+  let idleTimeoutCount = 0;
 
   function trackSocket(socket: Socket) {
     sockets.add(socket.setNoDelay());
@@ -71,7 +74,10 @@ export async function startTcpProxy(
       return;
     }
     connectionCount += 1;
-    clientSocket.setTimeout(idleTimeoutMs, () => clientSocket.destroy());
+    clientSocket.setTimeout(idleTimeoutMs, () => {
+      idleTimeoutCount += 1;
+      clientSocket.destroy();
+    });
     const targetSocket = trackSocket(connect(target));
     forwardData(clientSocket, targetSocket, 'upstream');
     forwardData(targetSocket, clientSocket, 'downstream');
@@ -93,6 +99,7 @@ export async function startTcpProxy(
       target = newTarget;
     },
     getConnectionCount: () => connectionCount,
+    getIdleTimeoutCount: () => idleTimeoutCount,
     cut,
     blackhole: () => {
       mode = 'blackhole';
