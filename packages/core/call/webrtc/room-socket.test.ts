@@ -52,6 +52,18 @@ describe('the room socket', () => {
     expect(sockets[1].sentMessages).toEqual([{ type: 'accept' }]);
   });
 
+  it.each([50, 800])('opens the standby 200 ms after a last round trip of %i ms', (roundTripMs) => {
+    const { sockets } = openConnectedSocket();
+    vi.advanceTimersByTime(1_250 + roundTripMs);
+    sockets[0].receive({ type: 'pong' });
+    const socketCount = sockets.length;
+
+    vi.advanceTimersByTime(1_250 + roundTripMs + 199);
+    expect(sockets).toHaveLength(socketCount);
+    vi.advanceTimersByTime(1);
+    expect(sockets).toHaveLength(socketCount + 1);
+  });
+
   it('keeps a slow connection whose pong arrives before the standby opens', () => {
     const { sockets, onConnectionLost } = openConnectedSocket();
     vi.advanceTimersByTime(4_000);

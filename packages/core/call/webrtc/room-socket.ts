@@ -7,10 +7,10 @@ const FIRST_OPEN_TIMEOUT_MS = 10_000;
 /** Short, because TCP's own backoff would leave a path that has returned unused for seconds. */
 const REOPEN_TIMEOUT_MS = 4_000;
 /**
- * When a pong is this late, a standby connection races it. A dead connection is thus replaced
- * early, as after a network change that nothing reported, and one that is only slow is kept.
+ * When a pong takes this much longer than a round trip, a standby connection races it. That replaces
+ * a dead connection early, as after a network change that nothing reported, and keeps a slow one.
  */
-const STANDBY_DELAY_MS = 500;
+const STANDBY_DELAY_MS = 200;
 const PONG_TIMEOUT_MS = 3_000;
 const FIRST_RETRY_DELAY_MS = 50;
 const RETRY_DELAY_MS = 500;
@@ -45,7 +45,8 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
   let openingSocket: Socket | null = null;
   let hasServerAnswered = false;
   let isClosed = false;
-  let isPingScheduled = false;
+  let pingSentAt: number | null = null;
+  let roundTripMs = 0;
   let livenessTimer: ReturnType<typeof setTimeout> | undefined;
   let pingDeadlineTimer: ReturnType<typeof setTimeout> | undefined;
   let attemptTimer: ReturnType<typeof setTimeout> | undefined;
@@ -55,7 +56,7 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
   }
 
   function clearLivenessTimers(): void {
-    isPingScheduled = false;
+    pingSentAt = null;
     clearTimeout(livenessTimer);
     clearTimeout(pingDeadlineTimer);
   }
@@ -63,19 +64,19 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
   function sendPing(): void {
     clearLivenessTimers();
     livenessTimer = setTimeout(dropConnection, PONG_TIMEOUT_MS);
-    scheduleAttempt(STANDBY_DELAY_MS);
+    scheduleAttempt(Math.min(roundTripMs + STANDBY_DELAY_MS, PONG_TIMEOUT_MS));
+    pingSentAt = Date.now();
     send({ type: 'ping' });
   }
 
   function schedulePing(): void {
     clearLivenessTimers();
-    isPingScheduled = true;
     livenessTimer = setTimeout(sendPing, PING_INTERVAL_MS);
     pingDeadlineTimer = setTimeout(sendPing, MAX_PING_INTERVAL_MS);
   }
 
   function postponePing(delayMs: number): void {
-    if (!isPingScheduled) return;
+    if (!activeSocket || pingSentAt !== null) return;
     clearTimeout(livenessTimer);
     livenessTimer = setTimeout(sendPing, delayMs);
   }
@@ -103,6 +104,7 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
   }
 
   function startAttempt(openTimeoutMs: number): void {
+    const startedAt = Date.now();
     attemptTimer = setTimeout(() => scheduleAttempt(0), openTimeoutMs);
     const socket = options.openSocket(options.url, {
       onOpen: () => {
@@ -111,12 +113,15 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
         dropConnection();
         openingSocket = null;
         activeSocket = socket;
+        // The TCP handshake and the upgrade take at least one round trip each.
+        roundTripMs = (Date.now() - startedAt) / 2;
         schedulePing();
         options.onOpen();
       },
       onMessage: (text) => {
         if (socket !== activeSocket) return;
         hasServerAnswered = true;
+        if (pingSentAt !== null) roundTripMs = Date.now() - pingSentAt;
         cancelAttempt();
         schedulePing();
         const message = options.parseMessage(text);

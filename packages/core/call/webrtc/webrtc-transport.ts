@@ -11,7 +11,6 @@ import {
   type RoomStatus,
   type ServerMessage,
 } from '../../protocol/signalling.ts';
-import { PING_INTERVAL_MS } from '../../protocol/timeouts.ts';
 import { createEmitter } from '../emitter.ts';
 import type { CallEndReason, CallTransport, TransportEvent, Unsubscribe } from '../transport.ts';
 import { createCallAudio } from './call-audio.ts';
@@ -25,8 +24,8 @@ import { VOICE_CHECK_INTERVAL_MS } from './voice-monitor.ts';
 const RELAY_REFRESH_INTERVAL_MS = 4_000;
 /** How long the socket outlives the call in order to deliver `leave`. */
 const LEAVE_DELIVERY_TIMEOUT_MS = 10_000;
-/** So a ping leaves at most `PING_INTERVAL_MS` after the last voice packet. */
-const PING_DELAY_AFTER_VOICE_MS = PING_INTERVAL_MS - VOICE_CHECK_INTERVAL_MS;
+/** So a ping leaves just after the first check that finds no voice. */
+const PING_DELAY_AFTER_VOICE_MS = VOICE_CHECK_INTERVAL_MS + 50;
 
 export interface WebRtcTransportOptions {
   role: Role;
