@@ -226,7 +226,9 @@ test('leaving the page ends the call at once', async ({ server, device, link, op
   const caller = await openCaller(link.url);
   const roomJoined = caller.page
     .waitForEvent('websocket')
-    .then((socket) => socket.waitForEvent('framereceived'));
+    .then((socket) =>
+      socket.waitForEvent('framereceived', ({ payload }) => payload.includes('status')),
+    );
   await caller.call();
   await roomJoined;
   const call = await server.database.selectFrom('calls').select('id').executeTakeFirstOrThrow();
